@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+type Props = {
+  title: string;
+  initialName: string;
+  maxLength: number;
+  closeLabel?: string;
+  onSave: (name: string) => void;
+  /** Gets what was typed so far, for a caller that keeps it. */
+  onClose: (draft: string) => void;
+};
+
+export function NameDialog({
+  title,
+  initialName,
+  maxLength,
+  closeLabel,
+  onSave,
+  onClose,
+}: Props): ReactElement {
+  const [draft, setDraft] = useState(initialName);
+  const [submitted, setSubmitted] = useState(false);
+  const name = draft.trim();
+
+  function save(): void {
+    setSubmitted(true);
+    if (name !== '') {
+      onSave(name);
+    }
+  }
+
+  return (
+    <Dialog
+      title={title}
+      action={{ label: 'Save', onPress: save }}
+      closeLabel={closeLabel}
+      onClose={() => onClose(name)}
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label="Name"
+        value={draft}
+        maxLength={maxLength}
+        returnKeyType="done"
+        onChangeText={setDraft}
+        onSubmitEditing={save}
+      />
+      {submitted && name === '' && (
+        <Text role="alert" variant="caption">
+          Type a name first.
+        </Text>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { sizes, spacing, typography, useColors } from '../theme/tokens';
+
+type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & { label: string };
+
+export function TextField({ label, style, ...rest }: Props): ReactElement {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <TextInput
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.pencil}
+      cursorColor={colors.ink}
+      autoCorrect={false}
+      disableFullscreenUI
+      {...rest}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[
+        styles.field,
+        { color: colors.ink, borderColor: focused ? colors.ink : colors.rule },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    ...typography.control,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderWidth: sizes.hairline,
+    // The border already shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
