@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ServicesContext } from './src/app/hooks';
+import { Navigator } from './src/app/Navigator';
+import { createAppStore } from './src/app/store';
+import { LibraryGate } from './src/library/ui/LibraryGate';
+import type { Services } from './src/services';
+import { TypefacesProvider } from './src/theme/Typefaces';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  const dark = useColorScheme() === 'dark';
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+            <TypefacesProvider>
+              <LibraryGate>
+                <Navigator />
+              </LibraryGate>
+            </TypefacesProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,14 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { FONT_FILES } from '../../src/theme/fontFiles';
+import { createBrowserServices } from './services';
+
+await Promise.all(
+  Object.entries(FONT_FILES).map(async ([family, url]) =>
+    document.fonts.add(await new FontFace(family, `url("${url}")`).load()),
+  ),
+);
+
+createRoot(document.getElementById('root')!).render(
+  <App services={createBrowserServices()} />,
+);
