@@ -23,3 +23,12 @@ export type Chord = {
 
 export type Mode = 'major' | 'minor';
 export type Key = { root: PitchClass; mode: Mode };
+
+/** Added ninths are offered as variations, but never detected. */
+export type PlayableQuality = Quality | 'add9' | 'madd9';
+export type PlayableChord = Omit<Chord, 'quality'> & {
+  quality: PlayableQuality;
+};
+
+/** What lies between the recorded pitch and the shape under the fingers. */
+export type Shift = { capo: number; transpose: number };
