@@ -5,6 +5,7 @@ import { TextField } from './TextField';
 
 type Props = {
   title: string;
+  message?: string;
   initialName: string;
   maxLength: number;
   closeLabel?: string;
@@ -15,6 +16,7 @@ type Props = {
 
 export function NameDialog({
   title,
+  message,
   initialName,
   maxLength,
   closeLabel,
@@ -35,6 +37,7 @@ export function NameDialog({
   return (
     <Dialog
       title={title}
+      message={message}
       action={{ label: 'Save', onPress: save }}
       closeLabel={closeLabel}
       onClose={() => onClose(name)}

@@ -20,6 +20,10 @@ type Props = PropsWithChildren<{
   heading?: ReactNode;
   /** Stays put above the scrolling content, as tabs do. */
   pinned?: ReactNode;
+  /** Stays put below it. */
+  footer?: ReactNode;
+  /** When this changes, the content starts again from the top. */
+  page?: string;
   /** Holds one height whatever the content, so that tabs do not jump. */
   tall?: boolean;
   onClose: () => void;
@@ -29,6 +33,8 @@ export function Sheet({
   title,
   heading,
   pinned,
+  footer,
+  page,
   tall,
   onClose,
   children,
@@ -45,6 +51,7 @@ export function Sheet({
             backgroundColor: colors.paper,
             borderColor: colors.rule,
             marginTop: insets.top + spacing.md,
+            paddingBottom: insets.bottom,
           },
           tall && { height: Math.max(TALL_MIN_DP, height * TALL_SHARE) },
         ]}
@@ -61,14 +68,13 @@ export function Sheet({
         </View>
         <View style={styles.inset}>{pinned}</View>
         <ScrollView
+          key={page}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.inset,
-            { paddingBottom: insets.bottom + spacing.md },
-          ]}
+          contentContainerStyle={styles.end}
         >
           {children}
         </ScrollView>
+        {footer && <View style={styles.end}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -90,5 +96,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   heading: { flex: 1 },
+  end: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   inset: { paddingHorizontal: spacing.md },
 });
