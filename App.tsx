@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,11 +7,15 @@ import { ServicesContext } from './src/app/hooks';
 import { Navigator } from './src/app/Navigator';
 import { createAppStore } from './src/app/store';
 import { LibraryGate } from './src/library/ui/LibraryGate';
+import { loadPrefs } from './src/prefs/prefsSlice';
 import type { Services } from './src/services';
 import { TypefacesProvider } from './src/theme/Typefaces';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createAppStore(services));
+  useEffect(() => {
+    void store.dispatch(loadPrefs());
+  }, [store]);
   const dark = useColorScheme() === 'dark';
   return (
     <ServicesContext value={services}>

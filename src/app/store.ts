@@ -6,6 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { analysisRunner } from '../library/analysisRunner';
 import { librarySlice } from '../library/librarySlice';
 import { playerSlice } from '../player/playerSlice';
 import { prefsSlice } from '../prefs/prefsSlice';
@@ -36,6 +37,6 @@ export function createAppStore(services: Services): AppStore {
         // Both checks would walk thousands of segments on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(analysisRunner),
   });
 }
