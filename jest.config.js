@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
+  'expo[^/]*',
 ];
 
 const common = {
