@@ -1,0 +1,100 @@
+/** Finds boxes by their headers alone: a table or a cover is never read whole. */
+import { assertReadable } from '../../errors';
+import { textAt, uintBE } from '../bytes';
+import type { ByteSource } from '../source';
+import type { Range } from '../types';
+
+const LONG_HEADER_BYTES = 16;
+const MAX_CHILDREN = 1024;
+const MAX_BODY_BYTES = 1024;
+
+/** The range is the box's body. */
+export type Box = Range & { type: string };
+
+/** Null when no box starts at `offset`. One that overruns `end` is cut to it. */
+export async function boxAt(
+  source: ByteSource,
+  offset: number,
+  end: number,
+): Promise<Box | null> {
+  const header = await source.read(
+    offset,
+    Math.min(LONG_HEADER_BYTES, end - offset),
+  );
+  const isLong = header.length >= 4 && uintBE(header, 0, 4) === 1;
+  const headerBytes = isLong ? LONG_HEADER_BYTES : 8;
+  if (header.length < headerBytes) {
+    return null;
+  }
+  const size =
+    (isLong ? uintBE(header, 8, 8) : uintBE(header, 0, 4)) || end - offset;
+  if (size < headerBytes) {
+    return null;
+  }
+  return {
+    type: textAt(header, 4),
+    start: offset + headerBytes,
+    end: Math.min(end, offset + size),
+  };
+}
+
+/** The boxes in `parent`, as far as the first of `lastType`. */
+export async function childrenOf(
+  source: ByteSource,
+  parent: Range,
+  lastType?: string,
+): Promise<Box[]> {
+  const children = [];
+  let box = await boxAt(source, parent.start, parent.end);
+  while (box && children.length < MAX_CHILDREN) {
+    children.push(box);
+    box =
+      box.type === lastType ? null : await boxAt(source, box.end, parent.end);
+  }
+  return children;
+}
+
+/** `path` is types joined by slashes: `mdia/minf/stbl`. */
+export async function findBox(
+  source: ByteSource,
+  parent: Range,
+  path: string,
+): Promise<Range | null> {
+  let found = parent;
+  for (const type of path.split('/')) {
+    const last = (await childrenOf(source, found, type)).pop();
+    if (last?.type !== type) {
+      return null;
+    }
+    found = last;
+  }
+  return found;
+}
+
+export async function requireBox(
+  source: ByteSource,
+  parent: Range,
+  path: string,
+): Promise<Range> {
+  const box = await findBox(source, parent, path);
+  assertReadable(box);
+  return box;
+}
+
+/** The start of the body, which is all there is of a small box. */
+export function readBody(source: ByteSource, box: Range): Promise<Uint8Array> {
+  return source.read(box.start, Math.min(box.end - box.start, MAX_BODY_BYTES));
+}
+
+/**
+ * The field after a header box's two dates, whose width goes by its version: the
+ * time scale in `mvhd` and `mdhd`, and the track's id in `tkhd`.
+ */
+export async function readFieldAfterDates(
+  source: ByteSource,
+  parent: Range,
+  path: string,
+): Promise<number> {
+  const body = await readBody(source, await requireBox(source, parent, path));
+  return uintBE(body, body[0] === 1 ? 20 : 12, 4);
+}
