@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { writeChart } from '../../../src/analysis/charting/writeChart';
+
+expose({ writeChart });

@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import { seededNoise } from '../../../test/synth/random';
+import { sameChord } from '../../theory/chords';
+import { chordOf } from '../../chart/lookups';
+import { cheapestRuns } from '../charting/viterbi';
+import { writeChart } from '../charting/writeChart';
+import { FRAME_MS, TRACKS, type Hearing, type Tracks } from '../frames';
+
+/** Random rows, each held for a few frames. */
+function randomHearing(
+  seed: number,
+  durationMs: number,
+  restlessness: number,
+): Hearing {
+  const noise = seededNoise(seed);
+  const frameCount = Math.ceil(durationMs / FRAME_MS);
+  const tracks = TRACKS.map(({ name, width }) => {
+    const bytes = new Uint8Array(width * frameCount);
+    let row = new Uint8Array(width);
+    for (let frame = 0; frame < frameCount; frame++) {
+      row =
+        frame === 0 || Math.abs(noise()) < restlessness
+          ? row.map(() => 128 + 128 * noise())
+          : row;
+      bytes.set(row, width * frame);
+    }
+    return [name, bytes];
+  });
+  return {
+    ...(Object.fromEntries(tracks) as Tracks),
+    durationMs,
+    tuningCents: 0,
+  };
+}
+
+test('whatever the model says, the chart keeps its rules', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(10_000),
+      fc.oneof(
+        fc.integer({ min: 250, max: 900 }),
+        fc.integer({ min: 250, max: 20_000 }),
+      ),
+      fc.constantFrom(0.02, 0.3, 1),
+      (seed, durationMs, restlessness) => {
+        const { segments, beatsMs, beatPlaces, tempoBpm } = writeChart(
+          randomHearing(seed, durationMs, restlessness),
+        );
+        expect([0, ...segments.map(segment => segment.endMs)]).toEqual([
+          ...segments.map(segment => segment.startMs),
+          durationMs,
+        ]);
+        const broken = segments.filter(
+          (segment, i) =>
+            segment.endMs - segment.startMs < 250 ||
+            !(segment.confidence >= 0 && segment.confidence <= 1) ||
+            segment.alternatives.some(other =>
+              sameChord(other, chordOf(segment)),
+            ) ||
+            (i > 0 && sameChord(chordOf(segments[i - 1]), chordOf(segment))),
+        );
+        expect(broken).toEqual([]);
+        expect(
+          beatsMs.every(
+            (ms, i) => ms >= 0 && ms < (beatsMs[i + 1] ?? durationMs),
+          ),
+        ).toBe(true);
+        expect(beatPlaces).toHaveLength(beatsMs.length);
+        expect(tempoBpm === null || (tempoBpm >= 40 && tempoBpm <= 220)).toBe(
+          true,
+        );
+      },
+    ),
+    { seed: 1, numRuns: 150 },
+  );
+});
+
+test('smoothing changes state only where that saves more than it costs', () => {
+  const costs = Float32Array.from(
+    [
+      [0, 2],
+      [2, 0],
+      [0, 2],
+      [0, 2],
+      [2, 0],
+      [2, 0],
+    ].flat(),
+  );
+  const span = { start: 10, end: 16 };
+  expect(cheapestRuns(costs, new Float32Array(6).fill(3), span)).toEqual([
+    { start: 10, end: 14, state: 0 },
+    { start: 14, end: 16, state: 1 },
+  ]);
+  const cheapAtChanges = Float32Array.of(9, 0.5, 0.5, 9, 0.5, 9);
+  expect(
+    cheapestRuns(costs, cheapAtChanges, span).map(run => run.start),
+  ).toEqual([10, 11, 12, 14]);
+});

@@ -1,0 +1,96 @@
+/** How sure a segment's chord is, and what else it might be. */
+import type { Segment } from '../../chart/types';
+import { sameChord } from '../../theory/chords';
+import type { Chord } from '../../theory/types';
+import {
+  CLASS_COUNT,
+  COST_PER_NAT,
+  NO_CHORD,
+  type Hearing,
+  type Span,
+} from '../frames';
+import { meanByPitchClass } from './levels';
+import { weighQualities, type ChordRun } from './qualities';
+import type { Settings } from './settings';
+
+const ALTERNATIVE_COUNT = 3;
+const PROBABILITY_OF_COST = Array.from({ length: 256 }, (_, cost) =>
+  Math.exp(-cost / COST_PER_NAT),
+);
+
+type Candidate = { chord: Chord; probability: number };
+
+function meanProbabilities(chords: Uint8Array, span: Span): number[] {
+  'worklet';
+  const means: number[] = [];
+  const end = CLASS_COUNT * span.end;
+  for (let state = 0; state < CLASS_COUNT; state++) {
+    let sum = 0;
+    for (
+      let cell = CLASS_COUNT * span.start + state;
+      cell < end;
+      cell += CLASS_COUNT
+    ) {
+      sum += PROBABILITY_OF_COST[chords[cell]];
+    }
+    means.push(sum / (span.end - span.start));
+  }
+  return means;
+}
+
+function likeliestClasses(probabilities: number[], count: number): number[] {
+  'worklet';
+  const left = probabilities.slice(0, NO_CHORD);
+  const classes: number[] = [];
+  while (classes.length < count) {
+    const best = left.indexOf(Math.max.apply(null, left));
+    classes.push(best);
+    left[best] = -1;
+  }
+  return classes;
+}
+
+/** Confidence is the chance that the root and the third are right. */
+export function weighDoubt(
+  hearing: Hearing,
+  run: ChordRun,
+  settings: Settings,
+): Pick<Segment, 'confidence' | 'alternatives'> {
+  'worklet';
+  const classes = meanProbabilities(hearing.chords, run);
+  const chroma = meanByPitchClass(hearing.chroma, run);
+  const others: Candidate[] = [];
+  let confidence = run.chord ? 0 : classes[NO_CHORD];
+  likeliestClasses(classes, ALTERNATIVE_COUNT + 1).forEach(triadClass => {
+    weighQualities(triadClass, chroma, settings.qualities).forEach(
+      ({ quality, probability }) => {
+        const chord = { root: triadClass % 12, quality, bass: null };
+        if (chord.root === run.chord?.root && quality === run.chord.quality) {
+          confidence += classes[triadClass];
+        }
+        if (!sameChord(chord, run.chord)) {
+          others.push({
+            chord,
+            probability: probability * classes[triadClass],
+          });
+        }
+      },
+    );
+  });
+
+  const alternatives: Chord[] = [];
+  others
+    .sort((a, b) => b.probability - a.probability)
+    .forEach(({ chord }) => {
+      if (
+        alternatives.length < ALTERNATIVE_COUNT &&
+        !alternatives.some(other => sameChord(other, chord))
+      ) {
+        alternatives.push(chord);
+      }
+    });
+  return {
+    confidence: Math.round(100 * Math.min(1, confidence)) / 100,
+    alternatives,
+  };
+}

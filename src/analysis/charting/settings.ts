@@ -1,0 +1,44 @@
+/** Costs are in nats. `npm run fit` chooses these values on labelled folders. */
+export const SETTINGS = {
+  chords: {
+    switchCost: 3,
+    /** How much the model's doubt about a change adds to that. */
+    changeWeight: 1,
+    /** Added where there are beats, and this frame is not on one, or not on a bar line. */
+    offBeatCost: 2,
+    offBarCost: 1,
+    /** A frame of a chord that the piece hardly uses otherwise. */
+    rareChordCost: 0.2,
+    /** An edge this near a beat moves onto it. */
+    snapMs: 100,
+  },
+  qualities: {
+    switchCost: 8,
+    changeWeight: 4,
+    /** Each is the cost of a frame, over that of the plain triad. */
+    seventhCost: 0.3,
+    majorSeventhCost: 0.5,
+    minorSeventhCost: 0.3,
+    alteredFifthCost: 1.5,
+    suspendedCost: 2,
+    powerChordCost: 1.5,
+    inversionCost: 1,
+  },
+  tempo: {
+    /** Listeners tap near this tempo, give or take a spread in octaves. */
+    preferredBpm: 115,
+    spreadOctaves: 1,
+    /** The share of a period's score that comes from twice, and goes for half, its length. */
+    doubleWeight: 0.3,
+    halfWeight: 0.3,
+  },
+  beats: {
+    /** The cost of an interval's squared log ratio to the period. */
+    tightness: 60,
+    /** Beats whose neighbours stand out less than this from the onsets between them are left out. */
+    leastContrast: 0.05,
+    barSlipCost: 10,
+  },
+};
+
+export type Settings = typeof SETTINGS;
