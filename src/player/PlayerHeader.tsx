@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../app/hooks';
+import { keyOf } from '../chart/lookups';
+import { formatTempo } from '../chart/tempo';
+import { sizes, spacing, typography } from '../theme/tokens';
+import { displayKey } from '../theory/display';
+import { speak } from '../theory/spoken';
+import { Button } from '../ui/Button';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Text } from '../ui/Text';
+import { headerNotes } from './headerNotes';
+import { useCurrentPartIndex } from './playerContext';
+import { selectChart, selectShift, selectTitle } from './selectors';
+import { useOpenSheet } from './useOpenSheet';
+
+const MAX_FONT_SCALE = 1.2;
+const FACTS_LINE_DP = 20;
+
+export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
+  const openSheet = useOpenSheet();
+  const chart = useAppSelector(selectChart);
+  const shift = useAppSelector(selectShift);
+  const partIndex = useCurrentPartIndex();
+  const part = chart.parts[partIndex] ?? chart;
+  const facts = `${displayKey(keyOf(part), shift)} · ${formatTempo(part.tempoBpm)}`;
+  const notes = headerNotes(chart, partIndex, shift).join(' · ');
+
+  return (
+    <View>
+      <ScreenHeader
+        title={useAppSelector(selectTitle)}
+        onBack={onBack}
+        trailing={<MenuButton />}
+        subtitle={
+          <View style={styles.facts}>
+            <Text
+              variant="figure"
+              tone="pencil"
+              numberOfLines={1}
+              aria-label={speak(facts)}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.shrinks}
+            >
+              {facts}
+            </Text>
+            <Button
+              kind="bare"
+              icon="info"
+              label="About these estimates"
+              onPress={() => openSheet('estimate')}
+              style={styles.info}
+            />
+          </View>
+        }
+      />
+      {/* Keeps its line while empty, so that transposing moves nothing. */}
+      <Text
+        variant="caption"
+        tone="pencil"
+        aria-label={speak(notes)}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.notes}
+      >
+        {notes}
+      </Text>
+    </View>
+  );
+}
+
+export function MenuButton(): ReactElement {
+  const openSheet = useOpenSheet();
+  return (
+    <Button
+      kind="bare"
+      icon="more"
+      label="Menu"
+      onPress={() => openSheet('menu')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', alignItems: 'center' },
+  shrinks: { flexShrink: 1 },
+  // A full touch target that takes only its icon's room.
+  info: {
+    marginVertical: (FACTS_LINE_DP - sizes.touchTarget) / 2,
+    marginLeft: -10,
+    marginRight: -spacing.md,
+  },
+  notes: { minHeight: typography.caption.lineHeight, marginLeft: 36 },
+});

@@ -1,0 +1,184 @@
+/** One row of the lead sheet, drawn from its blocks' top edge. */
+import { isDoubtful, partName, type Span } from '../../chart/lookups';
+import type { Chart, Segment } from '../../chart/types';
+import { lastIndexAtMost } from '../../common/numbers';
+import { formatTime } from '../../common/time';
+import type { Colors } from '../../theme/tokens';
+import type { Shift } from '../../theory/types';
+import { displaySegment } from '../displaySegment';
+import type { Type } from '../lettering';
+import { blocksInRow, pieceInRow, type Block, type Piece } from './blocks';
+import { fitName } from './fitName';
+import {
+  BLOCK_DP,
+  GUTTER_DP,
+  rowStartMs,
+  xInRow,
+  type Frame,
+  type Grid,
+} from './grid';
+import type { Pen } from './pen';
+
+const STRIP_TYPE: Type = { face: 'mono', size: 10 };
+const NUMERAL_TYPE: Type = { face: 'serif', size: 13 };
+const BASELINE_DP = { strip: -4, name: 27, numeral: 45 };
+const NAME_INSET_DP = 7;
+const MIN_NAME_MARGIN_DP = 3;
+const STRIP_GAP_DP = 8;
+const TICK_DP = { beat: 3, bar: 7 };
+/** Ticks nearer than this are a blur, so they are left out. */
+const MIN_TICK_GAP_DP = 12;
+const HEAVY_RULE_DP = 3;
+const HANDLE_DP = { width: 8, height: 18 };
+
+export type Scene = {
+  chart: Chart;
+  shift: Shift;
+  frame: Frame;
+  current: Segment;
+  /** The loop, or its first chord while it is being picked. */
+  shaded: Span | null;
+  hasHandles: boolean;
+};
+
+export function drawRow(pen: Pen, scene: Scene, grid: Grid, row: number): void {
+  const { chart, frame } = scene;
+  const staff = pieceInRow(
+    { startMs: 0, endMs: frame.durationMs },
+    grid,
+    frame,
+    row,
+  );
+  if (!staff) {
+    return;
+  }
+  const blocks = blocksInRow(chart.segments, grid, frame, row);
+  const shaded = scene.shaded && pieceInRow(scene.shaded, grid, frame, row);
+  if (shaded) {
+    pen.box('wash', shaded.left, 0, shaded.width, BLOCK_DP);
+  }
+  pen.box('rule', staff.left, 0, staff.width, 1);
+  pen.box('rule', staff.left, BLOCK_DP - 1, staff.width, 1);
+  for (const block of blocks) {
+    drawBlock(pen, scene, block);
+  }
+  drawTicks(pen, scene, grid, row);
+  drawStrip(pen, scene, grid, row, staff.left);
+  if (shaded) {
+    drawLoop(pen, shaded, scene.hasHandles);
+  }
+}
+
+/** No-chord stays on paper: a long silence would otherwise fill the screen with ink. */
+function isInked({ current }: Scene, ms: number): boolean {
+  return current.root !== null && ms >= current.startMs && ms < current.endMs;
+}
+
+function drawBlock(pen: Pen, scene: Scene, block: Block): void {
+  const { segment, left, width, startsHere } = block;
+  const doubtful = isDoubtful(segment);
+  const inked = isInked(scene, segment.startMs);
+  if (inked) {
+    pen.box(doubtful ? 'pencil' : 'ink', left, 0, width, BLOCK_DP);
+  } else if (startsHere) {
+    pen.box(doubtful ? 'ghost' : 'ink', left, 0, 1, BLOCK_DP);
+  }
+
+  const display = displaySegment(scene.chart, segment, scene.shift);
+  const name = fitName(display, width - 1 - MIN_NAME_MARGIN_DP, pen.widthOf);
+  if (!name) {
+    return;
+  }
+  const x = left + Math.min(NAME_INSET_DP, (width + 1 - name.width) / 2);
+  const quiet: keyof Colors = inked ? 'paper' : 'pencil';
+  const isPlain = startsHere && !doubtful && !inked && segment.root !== null;
+  pen.text(isPlain ? 'ink' : quiet, name.text, name.type, x, BASELINE_DP.name);
+
+  const numeral = doubtful ? `${display.numeral} ?` : display.numeral;
+  if (
+    segment.root !== null &&
+    name.type.size > NUMERAL_TYPE.size &&
+    x + pen.widthOf(numeral, NUMERAL_TYPE) < left + width
+  ) {
+    pen.text(quiet, numeral, NUMERAL_TYPE, x, BASELINE_DP.numeral);
+  }
+}
+
+function drawTicks(pen: Pen, scene: Scene, grid: Grid, row: number): void {
+  const { beatsMs, beatPlaces } = scene.chart;
+  const lastBeatBefore = (ms: number): number =>
+    lastIndexAtMost(beatsMs.length, index => beatsMs[index], ms - 1);
+  const first = lastBeatBefore(rowStartMs(grid, row)) + 1;
+  const last = lastBeatBefore(rowStartMs(grid, row + 1));
+  const beatDp =
+    ((beatsMs[first + 1] - beatsMs[first]) / grid.rowMs) * scene.frame.width;
+  const isCrowded = beatDp < MIN_TICK_GAP_DP;
+  for (let beat = first; beat <= last; beat++) {
+    const isBar = beatPlaces[beat] === 1;
+    if (isBar || !isCrowded) {
+      const height = isBar && !isCrowded ? TICK_DP.bar : TICK_DP.beat;
+      const x = Math.round(xInRow(grid, scene.frame, row, beatsMs[beat]));
+      pen.box(
+        isInked(scene, beatsMs[beat]) ? 'paper' : 'pencil',
+        x,
+        BLOCK_DP - 1 - height,
+        1,
+        height,
+      );
+    }
+  }
+}
+
+/** The row's time, and the name of any part that starts in it. */
+function drawStrip(
+  pen: Pen,
+  { chart, frame }: Scene,
+  grid: Grid,
+  row: number,
+  left: number,
+): void {
+  const time = formatTime(Math.round(rowStartMs(grid, row)));
+  pen.text('pencil', time, STRIP_TYPE, left, BASELINE_DP.strip);
+  if (chart.parts.length < 2) {
+    return;
+  }
+  const right = GUTTER_DP + frame.width;
+  let free = left + pen.widthOf(time, STRIP_TYPE) + STRIP_GAP_DP;
+  chart.parts.forEach((part, index) => {
+    const piece = pieceInRow(part, grid, frame, row);
+    if (!piece?.startsHere) {
+      return;
+    }
+    pen.box('ink', piece.left - 1, 0, HEAVY_RULE_DP, BLOCK_DP);
+    const title = [partName(chart, index), `Part ${index + 1}`].find(
+      text =>
+        pen.hasGlyphs(text, STRIP_TYPE) &&
+        free + pen.widthOf(text, STRIP_TYPE) <= right,
+    );
+    if (title) {
+      const width = pen.widthOf(title, STRIP_TYPE);
+      const x = Math.min(Math.max(free, piece.left), right - width);
+      pen.text('ink', title, STRIP_TYPE, x, BASELINE_DP.strip);
+      free = x + width + STRIP_GAP_DP;
+    }
+  });
+}
+
+function drawLoop(pen: Pen, piece: Piece, hasHandles: boolean): void {
+  pen.box('ink', piece.left, 0, piece.width, HEAVY_RULE_DP);
+  if (hasHandles && piece.startsHere) {
+    drawHandle(pen, piece.left);
+  }
+  if (hasHandles && piece.endsHere) {
+    drawHandle(pen, piece.left + piece.width);
+  }
+}
+
+/** The slider's thumb, outlined so that it shows against the current block. */
+function drawHandle(pen: Pen, centre: number): void {
+  const { width, height } = HANDLE_DP;
+  const left = centre - width / 2;
+  const top = Math.round((BLOCK_DP - height) / 2);
+  pen.box('paper', left - 1, top - 1, width + 2, height + 2);
+  pen.box('ink', left, top, width, height);
+}
