@@ -1,0 +1,108 @@
+/**
+ * Segments are rows, but travel to and from SQLite as one JSON text: a value at
+ * a time, the thousands in a long recording would hold up the JS thread.
+ */
+import * as v from 'valibot';
+import type { Chart, Segment } from '../../chart/types';
+import type { Database, SqlStatement } from '../../services/database';
+import { checked, jsonColumn, KEY_AND_TEMPO_COLUMNS } from './columns';
+
+type Edition = 'detected' | 'corrected';
+
+/** Too long to check item by item on opening. The table's constraints guard segments. */
+function longList<Item>(): v.GenericSchema<string, Item[]> {
+  return jsonColumn(v.custom<Item[]>(Array.isArray));
+}
+
+const CHART_ROW = v.object({
+  ...KEY_AND_TEMPO_COLUMNS,
+  tuningCents: v.nullable(v.number()),
+  parts: jsonColumn(
+    v.array(
+      v.object({
+        ...KEY_AND_TEMPO_COLUMNS,
+        startMs: v.number(),
+        endMs: v.number(),
+        name: v.nullable(v.string()),
+      }),
+    ),
+  ),
+  beatsMs: longList<number>(),
+  beatPlaces: longList<number>(),
+  segments: v.pipe(longList<Segment>(), v.nonEmpty()),
+});
+
+const CHARTS = v.object({
+  detected: CHART_ROW,
+  corrected: v.nullish(CHART_ROW, null),
+});
+
+export type Charts = { detected: Chart; corrected: Chart | null };
+
+export async function readCharts(
+  database: Database,
+  projectId: string,
+): Promise<Charts> {
+  const rows = await database.query(
+    `SELECT *, (
+       SELECT json_group_array(json_object(
+         'startMs', startMs, 'endMs', endMs, 'root', root, 'quality', quality,
+         'bass', bass, 'confidence', confidence, 'alternatives', json(alternatives)
+       ) ORDER BY id)
+       FROM chordSegments
+       WHERE projectId = charts.projectId AND edition = charts.edition
+     ) AS segments
+     FROM charts WHERE projectId = ?`,
+    [projectId],
+  );
+  return checked(
+    CHARTS,
+    Object.fromEntries(rows.map(row => [row.edition, row])),
+  );
+}
+
+/** Null removes the edition. The project takes the key and tempo of the chart then in force. */
+export function chartReplace(
+  projectId: string,
+  edition: Edition,
+  chart: Chart | null,
+): SqlStatement[] {
+  const owner = [projectId, edition];
+  const removal = {
+    sql: 'DELETE FROM charts WHERE projectId = ? AND edition = ?',
+    params: owner,
+  };
+  const summary = {
+    sql: `UPDATE projects SET (keyRoot, keyMode, tempoBpm) = (
+            SELECT keyRoot, keyMode, tempoBpm FROM charts
+            WHERE projectId = projects.id ORDER BY edition = 'corrected' DESC
+          ) WHERE id = ?`,
+    params: [projectId],
+  };
+  if (!chart) {
+    return [removal, summary];
+  }
+  const { keyRoot, keyMode, tempoBpm, tuningCents } = chart;
+  const lists = [chart.parts, chart.beatsMs, chart.beatPlaces].map(list =>
+    JSON.stringify(list),
+  );
+  return [
+    removal,
+    {
+      sql: `INSERT INTO charts
+              (projectId, edition, keyRoot, keyMode, tempoBpm, tuningCents, parts, beatsMs, beatPlaces)
+            VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      params: [...owner, keyRoot, keyMode, tempoBpm, tuningCents, ...lists],
+    },
+    {
+      sql: `INSERT INTO chordSegments
+              (projectId, edition, id, startMs, endMs, root, quality, bass, confidence, alternatives)
+            SELECT ?, ?, key, round(value ->> 'startMs'), round(value ->> 'endMs'),
+              value ->> 'root', value ->> 'quality', value ->> 'bass',
+              value ->> 'confidence', value -> 'alternatives'
+            FROM json_each(?)`,
+      params: [...owner, JSON.stringify(chart.segments)],
+    },
+    summary,
+  ];
+}

@@ -1,0 +1,69 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { useAppSelector } from '../../app/hooks';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { selectIsImporting, selectMatches } from '../librarySlice';
+import { ImportingRow } from './ImportingRow';
+import { ProjectRow, type RowActions } from './ProjectRow';
+
+/** Rows are kept mounted for this many screens, the visible one included. */
+const WINDOW_SCREENS = 3;
+
+type Props = RowActions & { query: string; onClearQuery: () => void };
+
+export function ProjectList({
+  query,
+  onClearQuery,
+  ...actions
+}: Props): ReactElement {
+  const matches = useAppSelector(state => selectMatches(state, query));
+  const isEmpty = useAppSelector(state => state.library.listings.length === 0);
+  const importing = useAppSelector(selectIsImporting);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const onSwipe = useCallback((id: string, open: boolean) => {
+    setSwipedId(open ? id : current => (current === id ? null : current));
+  }, []);
+
+  if (isEmpty && !importing) {
+    return (
+      <Notice
+        title="No songs yet"
+        message="Import an MP3, M4A, WAV or AIFF file, or record someone playing. The chords are found on this device, and nothing is uploaded."
+      />
+    );
+  }
+  if (matches.length === 0 && !importing) {
+    // Kept at the top, clear of the keyboard.
+    return (
+      <View>
+        <Notice
+          title="No matches"
+          message={`No song has “${query.trim()}” in its name.`}
+        >
+          <Button kind="quiet" label="Clear search" onPress={onClearQuery} />
+        </Notice>
+      </View>
+    );
+  }
+  return (
+    <FlatList
+      data={matches}
+      extraData={swipedId}
+      // Keyed by position, so a search refills the mounted rows instead of mounting others.
+      keyExtractor={(_, position) => String(position)}
+      renderItem={({ item }) => (
+        <ProjectRow
+          project={item}
+          swiped={item.id === swipedId}
+          onSwipe={onSwipe}
+          {...actions}
+        />
+      )}
+      ListHeaderComponent={importing ? ImportingRow : null}
+      windowSize={WINDOW_SCREENS}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
