@@ -2,7 +2,7 @@ import { lastIndexAtMost } from '../common/numbers';
 import type { Chord, Key } from '../theory/types';
 import type { Chart, KeyAndTempo, Part, Segment } from './types';
 
-const DOUBTFUL_BELOW_CONFIDENCE = 0.5;
+const DOUBTFUL_BELOW_CONFIDENCE = 0.6;
 
 export type Span = { startMs: number; endMs: number };
 
@@ -24,6 +24,10 @@ export function segmentIndexAt(segments: Segment[], ms: number): number {
   return spanIndexAt(segments, ms);
 }
 
+export function segmentAt(segments: Segment[], ms: number): Segment {
+  return segments[segmentIndexAt(segments, ms)];
+}
+
 /** The talk after a part belongs to it, as does all before the first. −1 without parts. */
 export function partIndexAt({ parts }: Chart, ms: number): number {
   return spanIndexAt(parts, ms);
@@ -39,6 +43,47 @@ export function keyAt(chart: Chart, ms: number): Key | null {
 
 export function partName({ parts }: Chart, index: number): string {
   return parts[index].name ?? `Part ${index + 1}`;
+}
+
+/** Null for a single song, which needs no name beside its title. */
+export function rehearsalPartName(chart: Chart, index: number): string | null {
+  return chart.parts.length > 1 ? partName(chart, index) : null;
+}
+
+/** All the time that `partIndexAt` gives to a part. */
+export function partReach({ parts }: Chart, index: number): Span {
+  return {
+    startMs: index > 0 ? parts[index].startMs : 0,
+    endMs: parts[index + 1]?.startMs ?? Infinity,
+  };
+}
+
+/** The segments under a span, with the first and last cut to fit it. */
+export function segmentsIn(
+  segments: Segment[],
+  { startMs, endMs }: Span,
+): Segment[] {
+  return segments
+    .slice(
+      segmentIndexAt(segments, startMs),
+      segmentIndexAt(segments, endMs) + 1,
+    )
+    .map(segment => ({
+      ...segment,
+      startMs: Math.max(segment.startMs, startMs),
+      endMs: Math.min(segment.endMs, endMs),
+    }))
+    .filter(segment => lengthOf(segment) > 0);
+}
+
+export function lengthOf({ startMs, endMs }: Span): number {
+  return endMs - startMs;
+}
+
+export function longestOf<T extends Span>(spans: T[]): T {
+  return spans.reduce((best, span) =>
+    lengthOf(span) > lengthOf(best) ? span : best,
+  );
 }
 
 function spanIndexAt(spans: Span[], ms: number): number {

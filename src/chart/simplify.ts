@@ -1,30 +1,40 @@
 import { isSuspended, sameChord, triadOf } from '../theory/chords';
 import { keyTriadOn } from '../theory/scales';
-import type { Chord } from '../theory/types';
+import type { Chord, Key } from '../theory/types';
 import { chordOf, keyAt } from './lookups';
 import type { Chart, Segment } from './types';
 
-/** The chart in triads, with neighbours that become equal joined. */
+/**
+ * The chart in triads. Neighbours that become equal are joined; those that
+ * were equal already are the user's own split, and stay apart.
+ */
 export function simplifyChart(chart: Chart): Chart {
   const segments: Segment[] = [];
+  let previous: Chord | null = null;
   for (const segment of chart.segments) {
-    const triad = simpleChordOf(segment, chart);
+    const chord = chordOf(segment);
+    const triad = chord && simpleChord(chord, keyAt(chart, segment.startMs));
     const last = segments.at(-1);
-    if (last && sameChord(chordOf(last), triad)) {
+    if (
+      last &&
+      sameChord(chordOf(last), triad) &&
+      !sameChord(previous, chord)
+    ) {
       last.endMs = segment.endMs;
       last.confidence = Math.max(last.confidence, segment.confidence);
     } else {
       segments.push({ ...segment, ...triad });
     }
+    previous = chord;
   }
   return { ...chart, segments };
 }
 
-function simpleChordOf(segment: Segment, chart: Chart): Chord | null {
-  const chord = chordOf(segment);
-  if (!chord || !isSuspended(chord)) {
-    return chord && triadOf(chord);
+/** A suspension resolves to the third that the key gives it. */
+export function simpleChord(chord: Chord, key: Key | null): Chord {
+  if (!isSuspended(chord)) {
+    return triadOf(chord);
   }
-  const third = keyTriadOn(chord.root, keyAt(chart, segment.startMs));
-  return { ...triadOf(chord), quality: third === 'maj' ? 'maj' : 'min' };
+  const quality = keyTriadOn(chord.root, key) === 'maj' ? 'maj' : 'min';
+  return { root: chord.root, quality, bass: null };
 }

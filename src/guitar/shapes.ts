@@ -10,6 +10,8 @@ import type { PitchClass, PlayableChord } from '../theory/types';
 const OPEN_STRINGS: PitchClass[] = [4, 9, 2, 7, 11, 4];
 export const STRING_COUNT = OPEN_STRINGS.length;
 export const MUTED = -1;
+/** No grip spans more. */
+export const FRETS_SHOWN = 4;
 
 export type Shape = {
   id: string;

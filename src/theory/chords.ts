@@ -46,6 +46,7 @@ export function sameChord(
   a: PlayableChord | null,
   b: PlayableChord | null,
 ): boolean {
+  'worklet';
   return (
     a?.root === b?.root && a?.quality === b?.quality && a?.bass === b?.bass
   );

@@ -39,15 +39,17 @@ const displays = new Map<string, ChordDisplay>();
 
 export function displayChord(
   recorded: Chord | null,
-  key: Key | null,
+  recordedKey: Key | null,
   shift: Shift,
 ): ChordDisplay {
   if (!recorded) {
     return NO_CHORD;
   }
-  const { root, quality, bass } = recorded;
-  const id = `${root} ${quality} ${bass} ${key?.root} ${key?.mode} ${shift.capo} ${shift.transpose}`;
-  const display = displays.get(id) ?? describe(recorded, key, shift);
+  const fingered = fingeredChord(recorded, shift);
+  const key = fingeredKey(recordedKey, shift);
+  const { root, quality, bass } = fingered;
+  const id = `${root} ${quality} ${bass} ${key?.root} ${key?.mode} ${shift.capo}`;
+  const display = displays.get(id) ?? describe(fingered, key, shift.capo);
   displays.set(id, display);
   return display;
 }
@@ -70,21 +72,20 @@ export function recordedKeyNote(
 }
 
 function describe(
-  recorded: Chord,
-  recordedKey: Key | null,
-  shift: Shift,
+  fingered: Chord,
+  key: Key | null,
+  capo: number,
 ): ChordDisplay {
-  const fingered = fingeredChord(recorded, shift);
-  const key = fingeredKey(recordedKey, shift);
   const [name, ...shortNames] = new Set(
     abridgements(fingered).map(chord => chordName(chord, key)),
   );
-  const sounding = transposeChord(recorded, shift.transpose);
-  const soundingKey = transposeKey(recordedKey, shift.transpose);
   return {
     name,
     shortNames,
-    soundsAs: shift.capo > 0 ? chordName(sounding, soundingKey) : null,
+    soundsAs:
+      capo > 0
+        ? chordName(transposeChord(fingered, capo), transposeKey(key, capo))
+        : null,
     tones: spellTones(fingered, key),
     numeral: romanNumeral(fingered, key),
     spoken: spokenChord(fingered, key),

@@ -1,6 +1,13 @@
 /** Where notes and chords sit in a key. Minor means natural minor. */
 import { pitchClass, pitchClassesOf } from './chords';
-import type { Key, Mode, PitchClass, PlayableChord, Quality } from './types';
+import type {
+  Chord,
+  Key,
+  Mode,
+  PitchClass,
+  PlayableChord,
+  Quality,
+} from './types';
 
 const SCALES: Record<Mode, number[]> = {
   major: [0, 2, 4, 5, 7, 9, 11],
@@ -40,4 +47,18 @@ export function keyTriadOn(root: PitchClass, key: Key | null): Quality {
   return (
     TRIADS.find(quality => isInKey({ root, quality, bass: null }, key)) ?? 'maj'
   );
+}
+
+/** The other key with the same notes: A minor for C major. */
+export function relativeKey({ root, mode }: Key): Key {
+  return mode === 'major'
+    ? { root: pitchClass(root - 3), mode: 'minor' }
+    : { root: pitchClass(root + 3), mode: 'major' };
+}
+
+/** I, IV and V. */
+export function primaryTriads(key: Key): Chord[] {
+  return [0, 5, 7]
+    .map(semitones => pitchClass(key.root + semitones))
+    .map(root => ({ root, quality: keyTriadOn(root, key), bass: null }));
 }

@@ -29,6 +29,13 @@ export function recordedChord(fingered: Chord, shift: Shift): Chord {
   return transposeChord(fingered, -semitonesToFingers(shift));
 }
 
+export function recordedKey(fingered: Key, shift: Shift): Key {
+  return {
+    ...fingered,
+    root: pitchClass(fingered.root - semitonesToFingers(shift)),
+  };
+}
+
 function semitonesToFingers({ capo, transpose }: Shift): number {
   return transpose - capo;
 }

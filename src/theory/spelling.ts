@@ -8,6 +8,10 @@ const TONICS: Record<Mode, string[]> = {
   major: 'C Db D Eb E F F# G Ab A Bb B'.split(' '),
   minor: 'C C# D Eb E F F# G G# A Bb B'.split(' '),
 };
+const STEPS: Record<Mode, string[]> = {
+  major: Scale.get('major').intervals,
+  minor: Scale.get('minor').intervals,
+};
 const C_MAJOR: Key = { root: 0, mode: 'major' };
 const FIFTHS_PER_SHARP = 7;
 
@@ -46,7 +50,7 @@ export function withPlainAccidentals(text: string): string {
 function rootNote(chord: PlayableChord, key: Key | null): string {
   const { root, mode } = key ?? C_MAJOR;
   const { step, alteration } = degreeOf(chord, { root, mode });
-  const scaleNote = Scale.get([TONICS[mode][root], mode]).notes[step];
+  const scaleNote = Note.transpose(TONICS[mode][root], STEPS[mode][step]);
   return Note.simplify(
     Note.transposeFifths(scaleNote, alteration * FIFTHS_PER_SHARP),
   );

@@ -1,0 +1,99 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { chordOf, keyAt, segmentIndexAt } from '../../chart/lookups';
+import { chartAsShown, type ChartSheetProps } from '../../chart/view';
+import { CorrectTab } from '../../corrections/CorrectTab';
+import type { Editing } from '../../corrections/editing';
+import { spacing } from '../../theme/tokens';
+import { displayChord } from '../../theory/display';
+import { fingeredKey } from '../../theory/shift';
+import { Sheet } from '../../ui/Sheet';
+import { Tabs } from '../../ui/Tabs';
+import { Text } from '../../ui/Text';
+import { ShapesTab, VariationsTab } from './ChordTabs';
+import { Details } from './Details';
+
+const TABS = ['Shapes', 'Variations', 'Correct'] as const;
+const MAX_FONT_SCALE = 1.2;
+
+type Tab = (typeof TABS)[number];
+type Props = ChartSheetProps & Editing & { playheadMs: number };
+
+/** One block of the timeline: how to play it, what to play instead, and how to fix it. */
+export function ChordSheet({
+  atMs,
+  onClose,
+  ...correcting
+}: Props): ReactElement {
+  const { chart, view } = correcting;
+  const [focusMs, setFocusMs] = useState(atMs);
+  const shown = useMemo(
+    () => chartAsShown(chart, view.simpleChords),
+    [chart, view.simpleChords],
+  );
+  const index = segmentIndexAt(shown.segments, focusMs);
+  const block = shown.segments[index];
+  const key = keyAt(chart, block.startMs);
+  const { name, spoken, soundsAs, fingered } = displayChord(
+    chordOf(block),
+    key,
+    view,
+  );
+  const [tab, setTab] = useState<Tab>(fingered ? 'Shapes' : 'Correct');
+  const GripsTab = tab === 'Shapes' ? ShapesTab : VariationsTab;
+
+  return (
+    <Sheet
+      tall
+      title="Chord shapes"
+      page={tab}
+      onClose={onClose}
+      heading={
+        <View style={styles.heading}>
+          <Text
+            role="heading"
+            aria-label={spoken}
+            variant="display"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {fingered ? name : spoken}
+          </Text>
+          {soundsAs !== null && (
+            <Details items={[`sounds as ${soundsAs}`, `capo ${view.capo}`]} />
+          )}
+        </View>
+      }
+      pinned={
+        <Tabs<Tab>
+          tabs={fingered ? TABS : ['Correct']}
+          selected={tab}
+          onSelect={setTab}
+        />
+      }
+    >
+      {fingered && tab !== 'Correct' ? (
+        <GripsTab
+          chord={fingered}
+          songKey={fingeredKey(key, view)}
+          leftHanded={view.leftHanded}
+        />
+      ) : (
+        <CorrectTab
+          {...correcting}
+          shown={shown}
+          index={index}
+          onFocus={setFocusMs}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

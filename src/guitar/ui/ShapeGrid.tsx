@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
+import { Text } from '../../ui/Text';
+import { shapeCaption, spokenShape } from '../describeShape';
+import { FRETBOARD_SIZE } from '../drawFretboard';
+import type { Shape } from '../shapes';
+import { StillFretboard } from './StillFretboard';
+
+const MIN_CELL_DP = { large: 140, small: 108 };
+const SHEET_MARGINS_DP = 2 * (spacing.md + sizes.hairline);
+
+export type Diagram = { shape: Shape; spokenName: string; title?: ReactNode };
+
+type Props = {
+  diagrams: Diagram[];
+  size: keyof typeof MIN_CELL_DP;
+  leftHanded: boolean;
+};
+
+/** As many columns of diagrams as fit across a sheet. */
+export function ShapeGrid({ diagrams, size, leftHanded }: Props): ReactElement {
+  const across =
+    Math.min(useWindowDimensions().width, sizes.column) - SHEET_MARGINS_DP;
+  const columns = Math.max(1, Math.floor(across / MIN_CELL_DP[size]));
+  const width = Math.floor(across / columns);
+  return (
+    <View style={styles.grid}>
+      {diagrams.map(({ shape, spokenName, title }) => (
+        <View
+          key={`${spokenName} ${shape.id}`}
+          accessible
+          role="img"
+          aria-label={`${spokenName}. ${spokenShape(shape)}`}
+          style={[styles.cell, { width }]}
+        >
+          {title}
+          <StillFretboard
+            shape={shape}
+            width={Math.min(width, FRETBOARD_SIZE)}
+            leftHanded={leftHanded}
+          />
+          <Text
+            variant="label"
+            tone="pencil"
+            style={[styles.caption, size === 'small' && styles.tight]}
+          >
+            {shapeCaption(shape)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  cell: { alignItems: 'center', gap: spacing.xs },
+  caption: { textAlign: 'center' },
+  tight: { letterSpacing: 0 },
+});
