@@ -4,8 +4,11 @@ export interface MicrophonePermission {
 }
 
 export type CaptureListener = {
-  /** About ten times a second: the RMS level, and the length written so far. */
-  onLevel(rms: number, capturedMs: number): void;
+  /**
+   * About ten times a second unless paused: the latest mono samples, and the
+   * length written so far.
+   */
+  onAudio(samples: Float32Array, capturedMs: number): void;
   /** A call, or Pause on the lock screen. */
   onPauseRequest(): void;
   /** Resume on the lock screen. */
@@ -16,14 +19,16 @@ export type CaptureListener = {
 export interface Capture {
   pause(): Promise<void>;
   resume(): Promise<void>;
-  /** Closes the file. */
+  /** Closes the file and gives the microphone back. */
   stop(): Promise<void>;
 }
 
+/** One capture is open at most, and its calls come one at a time. */
 export interface Recorder {
   /**
-   * Writes mono 16-bit WAV to `path` as it is heard, with voice processing off.
-   * The header's sizes may stay unfilled.
+   * Writes mono 16-bit WAV to `path` as it is heard, with voice processing off,
+   * also while the screen is locked. The header's sizes may stay unfilled.
+   * Without a path it only listens, for the level meter.
    */
-  start(path: string, listener: CaptureListener): Promise<Capture>;
+  start(path: string | null, listener: CaptureListener): Promise<Capture>;
 }

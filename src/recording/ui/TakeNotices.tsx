@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { ImportButton } from '../../library/ui/ImportButton';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Notice } from '../../ui/Notice';
+import { asSentence } from './asSentence';
+
+export function MicrophoneDenied({
+  onOpenSettings,
+}: {
+  onOpenSettings: () => void;
+}): ReactElement {
+  return (
+    <>
+      <Notice
+        title="Microphone access is off"
+        message="Chord Finder needs the microphone to hear the chords that you play. The recording stays on this device. Allow it in settings, or import an audio file instead."
+      />
+      <ButtonRow>
+        <Button label="Open settings" kind="primary" onPress={onOpenSettings} />
+        <ImportButton kind="outline" />
+      </ButtonRow>
+    </>
+  );
+}
+
+type UnsavedProps = { reason: string; onRetry: () => void };
+
+export function TakeUnsaved({ reason, onRetry }: UnsavedProps): ReactElement {
+  return (
+    <>
+      <Notice
+        title="Not in your library yet"
+        message={`${asSentence(reason)} The recording itself is safe, and Chord Finder tries again each time it starts.`}
+      />
+      <Button label="Try again" kind="primary" onPress={onRetry} />
+    </>
+  );
+}
