@@ -77,10 +77,12 @@ export function segmentsIn(
 }
 
 export function lengthOf({ startMs, endMs }: Span): number {
+  'worklet';
   return endMs - startMs;
 }
 
 export function longestOf<T extends Span>(spans: T[]): T {
+  'worklet';
   return spans.reduce((best, span) =>
     lengthOf(span) > lengthOf(best) ? span : best,
   );

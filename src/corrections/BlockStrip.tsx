@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
     borderWidth: sizes.hairline,
   },
-  block: { flex: 1 },
+  block: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { mergeBlock, moveEdge, splitBlock } from '../chart/blockEdits';
 import { nudge, splitPoint } from '../chart/editPoints';
 import { MIN_SEGMENT_MS } from '../chart/limits';
@@ -8,6 +8,8 @@ import { formatTime } from '../common/time';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Stepper } from '../ui/Stepper';
+
+const HOUR_MS = 3_600_000;
 
 type Props = {
   chart: Chart;
@@ -30,10 +32,12 @@ export function BlockTiming({
   const { startMs, endMs } = block;
   const neighbours = { previous: blocks[index - 1], next: blocks[index + 1] };
   const splitMs = splitPoint(block, chart.beatsMs, playheadMs);
+  // Times with hours in them are too long to share a row.
+  const Edges = endMs < HOUR_MS ? ButtonRow : Fragment;
 
   return (
     <>
-      <ButtonRow>
+      <Edges>
         <EdgeStepper
           label="Start"
           edgeMs={startMs}
@@ -50,7 +54,7 @@ export function BlockTiming({
           beatsMs={chart.beatsMs}
           onMove={toMs => onEdit(moveEdge(chart, endMs, toMs), startMs)}
         />
-      </ButtonRow>
+      </Edges>
       <ButtonRow>
         {(['previous', 'next'] as const).map(side => (
           <Button

@@ -4,7 +4,7 @@ import { spellBass, spellRoot } from '../theory/spelling';
 import { SPOKEN_QUALITIES, spokenChord } from '../theory/spoken';
 import { QUALITIES, type Chord, type Key, type Quality } from '../theory/types';
 import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
+import { Sheet } from '../ui/Sheet';
 import { ChoiceGrid } from './ChoiceGrid';
 import { NoteGrid } from './NoteGrid';
 import { Section, Sections } from './Section';
@@ -17,7 +17,7 @@ type Props = {
   songKey: Key | null;
   triadsOnly: boolean;
   onPick: (chord: Chord | null) => void;
-  onCancel: () => void;
+  onClose: () => void;
 };
 
 /** Builds any chord, or no chord, at the fingered pitch. */
@@ -26,7 +26,7 @@ export function ChordPicker({
   songKey,
   triadsOnly,
   onPick,
-  onCancel,
+  onClose,
 }: Props): ReactElement {
   const [draft, setDraft] = useState(initial);
   const chord: Chord = draft ??
@@ -45,45 +45,48 @@ export function ChordPicker({
   };
 
   return (
-    <Sections>
-      <Section label="Root">
-        <NoteGrid
-          label="Root"
-          chosen={draft && draft.root}
-          spell={root => spellRoot({ ...chord, root }, songKey)}
-          onChoose={root => setDraft({ ...chord, root, bass: null })}
+    <Sheet
+      tall
+      title="Other chord"
+      onClose={onClose}
+      footer={
+        <Button
+          kind="primary"
+          label={`Use ${draft ? chordName(draft, songKey) : 'no chord'}`}
+          aria-label={`Use ${draft ? spokenChord(draft, songKey) : 'no chord'}`}
+          onPress={() => onPick(draft)}
         />
-      </Section>
-      <Section label="Type">
-        <ChoiceGrid
-          label="Type"
-          columns={TYPES_PER_ROW}
-          choices={[...types, noChord]}
-        />
-      </Section>
-      {!triadsOnly && (
-        <Section label="Bass">
+      }
+    >
+      <Sections>
+        <Section label="Root">
           <NoteGrid
-            label="Bass"
-            chosen={draft && (draft.bass ?? draft.root)}
-            spell={note => spellBass(note, chord, songKey)}
-            onChoose={note =>
-              setDraft({ ...chord, bass: note === chord.root ? null : note })
-            }
+            label="Root"
+            chosen={draft && draft.root}
+            spell={root => spellRoot({ ...chord, root }, songKey)}
+            onChoose={root => setDraft({ ...chord, root, bass: null })}
           />
         </Section>
-      )}
-      <Section>
-        <ButtonRow>
-          <Button label="Cancel" onPress={onCancel} />
-          <Button
-            kind="primary"
-            label={`Use ${draft ? chordName(draft, songKey) : 'no chord'}`}
-            aria-label={`Use ${draft ? spokenChord(draft, songKey) : 'no chord'}`}
-            onPress={() => onPick(draft)}
+        <Section label="Type">
+          <ChoiceGrid
+            label="Type"
+            columns={TYPES_PER_ROW}
+            choices={[...types, noChord]}
           />
-        </ButtonRow>
-      </Section>
-    </Sections>
+        </Section>
+        {!triadsOnly && (
+          <Section label="Bass">
+            <NoteGrid
+              label="Bass"
+              chosen={draft && (draft.bass ?? draft.root)}
+              spell={note => spellBass(note, chord, songKey)}
+              onChoose={note =>
+                setDraft({ ...chord, bass: note === chord.root ? null : note })
+              }
+            />
+          </Section>
+        )}
+      </Sections>
+    </Sheet>
   );
 }

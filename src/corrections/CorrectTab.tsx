@@ -62,17 +62,6 @@ export function CorrectTab({
     onFocus(ms);
   }
 
-  if (isPicking) {
-    return (
-      <ChordPicker
-        initial={displayChord(chord, key, view).fingered}
-        songKey={fingeredKey(key, view)}
-        triadsOnly={view.simpleChords}
-        onPick={fingered => change(fingered && recordedChord(fingered, view))}
-        onCancel={() => setPicking(false)}
-      />
-    );
-  }
   const likeliest = likeliestChords(block, key, view.simpleChords).map(
     other => {
       const display = displayChord(other, key, view);
@@ -124,12 +113,19 @@ export function CorrectTab({
           />
         </Section>
       </Sections>
+      {isPicking && (
+        <ChordPicker
+          initial={displayChord(chord, key, view).fingered}
+          songKey={fingeredKey(key, view)}
+          triadsOnly={view.simpleChords}
+          onPick={fingered => change(fingered && recordedChord(fingered, view))}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }
 
 function alsoChange(count: number, chord: string): string {
-  return count === 1
-    ? `Also change the other ${chord}`
-    : `Also change the other ${count} ${chord} blocks`;
+  return `Also change ${count} more ${chord} ${count === 1 ? 'block' : 'blocks'}`;
 }

@@ -93,10 +93,13 @@ export function KeyTempoSheet({
           )}
         </Section>
         <Section label="Tempo">
-          <Text aria-live="polite">
+          <Text aria-live="polite" variant="control">
+            {formatTempo(part.tempoBpm)}
+          </Text>
+          <Text variant="caption" tone="pencil">
             {part.tempoBpm === null
               ? 'No steady tempo was heard.'
-              : `${formatTempo(part.tempoBpm)}. If you count it at half or twice that, the beats and bars follow.`}
+              : 'The beats and bars follow the tempo.'}
           </Text>
           <ButtonRow>
             {TEMPO_CHANGES.map(([label, factor]) => (

@@ -13,14 +13,12 @@ export function Sections({ children }: PropsWithChildren): ReactElement {
 export function Section({
   label,
   children,
-}: PropsWithChildren<{ label?: string }>): ReactElement {
+}: PropsWithChildren<{ label: string }>): ReactElement {
   return (
-    <View style={[styles.section, label === undefined && styles.unlabelled]}>
-      {label !== undefined && (
-        <Text role="heading" variant="label" tone="pencil">
-          {label}
-        </Text>
-      )}
+    <View style={styles.section}>
+      <Text role="heading" variant="label" tone="pencil">
+        {label}
+      </Text>
       {children}
     </View>
   );
@@ -39,5 +37,4 @@ const styles = StyleSheet.create({
     flexBasis: MIN_SECTION_WIDTH_DP,
     gap: spacing.sm,
   },
-  unlabelled: { justifyContent: 'flex-end' },
 });

@@ -128,13 +128,11 @@ test('any run of edits leaves the segments gapless and long enough', () => {
     names,
     fc.integer({ min: MIN_SEGMENT_MS, max: 1500 }),
   );
-  const songs = fc
-    .array(blocks, { minLength: 1, maxLength: 10 })
-    .map(all =>
-      chart(all.map(([name, ms]) => `${name}:${ms / 1000}`).join(' '), {
-        bpm: 96,
-      }),
-    );
+  const songs = fc.array(blocks, { minLength: 1, maxLength: 10 }).map(all =>
+    chart(all.map(([name, ms]) => `${name}:${ms / 1000}`).join(' '), {
+      bpm: 96,
+    }),
+  );
   const edit = fc.record({
     kind: fc.constantFrom('change', 'split', 'previous', 'next', 'edge'),
     pick: fc.nat(),

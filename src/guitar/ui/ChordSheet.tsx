@@ -15,6 +15,7 @@ import { Details } from './Details';
 
 const TABS = ['Shapes', 'Variations', 'Correct'] as const;
 const MAX_FONT_SCALE = 1.2;
+const MIN_DETAILS_WIDTH_DP = 108;
 
 type Tab = (typeof TABS)[number];
 type Props = ChartSheetProps & Editing & { playheadMs: number };
@@ -59,7 +60,9 @@ export function ChordSheet({
             {fingered ? name : spoken}
           </Text>
           {soundsAs !== null && (
-            <Details items={[`sounds as ${soundsAs}`, `capo ${view.capo}`]} />
+            <View style={styles.details}>
+              <Details items={[`sounds as ${soundsAs}`, `capo ${view.capo}`]} />
+            </View>
           )}
         </View>
       }
@@ -93,7 +96,13 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'flex-end',
     columnGap: spacing.sm,
+  },
+  // Wraps beside the name, so the tabs stay put when a correction lengthens it.
+  details: {
+    flexGrow: 1,
+    flexBasis: MIN_DETAILS_WIDTH_DP,
+    paddingBottom: spacing.xs,
   },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
-import { Text } from '../../ui/Text';
-import { shapeCaption, spokenShape } from '../describeShape';
+import { spokenShape } from '../describeShape';
 import { FRETBOARD_SIZE } from '../drawFretboard';
 import type { Shape } from '../shapes';
 import { StillFretboard } from './StillFretboard';
@@ -10,11 +9,17 @@ import { StillFretboard } from './StillFretboard';
 const MIN_CELL_DP = { large: 140, small: 108 };
 const SHEET_MARGINS_DP = 2 * (spacing.md + sizes.hairline);
 
-export type Diagram = { shape: Shape; spokenName: string; title?: ReactNode };
+export type DiagramSize = keyof typeof MIN_CELL_DP;
+export type Diagram = {
+  shape: Shape;
+  spokenName: string;
+  above?: ReactNode;
+  below: ReactNode;
+};
 
 type Props = {
   diagrams: Diagram[];
-  size: keyof typeof MIN_CELL_DP;
+  size: DiagramSize;
   leftHanded: boolean;
 };
 
@@ -26,7 +31,7 @@ export function ShapeGrid({ diagrams, size, leftHanded }: Props): ReactElement {
   const width = Math.floor(across / columns);
   return (
     <View style={styles.grid}>
-      {diagrams.map(({ shape, spokenName, title }) => (
+      {diagrams.map(({ shape, spokenName, above, below }) => (
         <View
           key={`${spokenName} ${shape.id}`}
           accessible
@@ -34,19 +39,13 @@ export function ShapeGrid({ diagrams, size, leftHanded }: Props): ReactElement {
           aria-label={`${spokenName}. ${spokenShape(shape)}`}
           style={[styles.cell, { width }]}
         >
-          {title}
+          {above}
           <StillFretboard
             shape={shape}
             width={Math.min(width, FRETBOARD_SIZE)}
             leftHanded={leftHanded}
           />
-          <Text
-            variant="label"
-            tone="pencil"
-            style={[styles.caption, size === 'small' && styles.tight]}
-          >
-            {shapeCaption(shape)}
-          </Text>
+          {below}
         </View>
       ))}
     </View>
@@ -61,6 +60,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   cell: { alignItems: 'center', gap: spacing.xs },
-  caption: { textAlign: 'center' },
-  tight: { letterSpacing: 0 },
 });

@@ -36,13 +36,9 @@ export function SongChordsSheet({
   const diagrams = times.flatMap(({ chord }): Diagram[] => {
     const { name, numeral, spoken, fingered } = displayChord(chord, key, view);
     const shape = easiestShape(fingered);
-    const title = (
-      <Text variant="name">
-        {name}
-        {key && <Text variant="caption" tone="pencil">{`  ${numeral}`}</Text>}
-      </Text>
-    );
-    return shape ? [{ shape, spokenName: spoken, title }] : [];
+    const above = <Text variant="title">{name}</Text>;
+    const below = <Text tone="pencil">{numeral}</Text>;
+    return shape ? [{ shape, spokenName: spoken, above, below }] : [];
   });
 
   return (
