@@ -74,7 +74,7 @@ export function Sheet({
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.end}>{footer}</View>}
+        {footer && <View style={[styles.end, styles.footer]}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -97,5 +97,6 @@ const styles = StyleSheet.create({
   },
   heading: { flex: 1 },
   end: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.sm },
   inset: { paddingHorizontal: spacing.md },
 });
