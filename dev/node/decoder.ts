@@ -4,7 +4,7 @@ import {
   DecoderUnavailableError,
   type AudioDecoder,
 } from '../../src/services/decoder';
-import { openPcm } from '../pcm';
+import { openPcm } from '../codecs/pcm';
 
 /** By a slice's first byte: ffmpeg's own guess is unsure about a short MP3. */
 const DEMUXERS: Record<number, string> = {

@@ -1,4 +1,4 @@
-import { interleavedFloats, openPcm } from '../../dev/pcm';
+import { interleavedFloats, openPcm } from '../../dev/codecs/pcm';
 import type { AudioDecoder } from '../../src/services/decoder';
 
 /** Really decodes WAV and AIFF, with linear resampling. It rejects MP3 and M4A. */

@@ -1,14 +1,26 @@
-import { joinBytes } from '../../../src/audio/containers/bytes';
-import { isWavEncoding } from '../../../src/audio/containers/pcm/encodings';
+import {
+  joinBytes,
+  textAt,
+  totalLength,
+} from '../../../src/audio/containers/bytes';
+import { parseMp4 } from '../../../src/audio/containers/mp4/parseMp4';
+import { readPackets, START } from '../../../src/audio/containers/mp4/packets';
 import { wavHeader } from '../../../src/audio/containers/wavHeader';
 import type { AudioDecoder } from '../../../src/services/decoder';
-import { interleavedFloats, openPcm } from '../../pcm';
+import { decodeAlacPacket } from '../../codecs/alac';
+import { memorySource } from '../../codecs/memorySource';
+import { interleavedFloats, openPcm } from '../../codecs/pcm';
 
 export function createDecoder(): AudioDecoder {
   return {
     async decode(file, sampleRate) {
-      const context = new OfflineAudioContext(1, 1, sampleRate);
-      const audio = await context.decodeAudioData(await forChromium(file));
+      const playable =
+        (await convertPcm(file)) ?? (await convertAlac(file)) ?? file;
+      const audio = await new OfflineAudioContext(
+        1,
+        1,
+        sampleRate,
+      ).decodeAudioData(playable);
       return Array.from({ length: audio.numberOfChannels }, (_, channel) =>
         audio.getChannelData(channel),
       );
@@ -16,13 +28,43 @@ export function createDecoder(): AudioDecoder {
   };
 }
 
-/** Chromium reads neither AIFF nor 64-bit samples, so those become a float WAV. */
-async function forChromium(file: ArrayBuffer): Promise<ArrayBuffer> {
+/** Chromium reads neither AIFF nor 64-bit samples. */
+async function convertPcm(file: ArrayBuffer): Promise<ArrayBuffer | null> {
   const pcm = await openPcm(file);
-  if (!pcm || (isWavEncoding(pcm.encoding) && pcm.encoding !== 'f64le')) {
-    return file;
+  const isWav = textAt(new Uint8Array(file), 0) === 'RIFF';
+  if (!pcm || (isWav && pcm.encoding !== 'f64le')) {
+    return null;
   }
-  const samples = new Uint8Array(interleavedFloats(pcm).buffer);
-  const header = wavHeader({ ...pcm, encoding: 'f32le' }, samples.length);
-  return joinBytes([header, samples]).buffer;
+  return floatWav(pcm, [interleavedFloats(pcm)]);
+}
+
+async function convertAlac(file: ArrayBuffer): Promise<ArrayBuffer | null> {
+  const bytes = new Uint8Array(file);
+  const source = memorySource(bytes);
+  const audio = textAt(bytes, 4) === 'ftyp' ? await parseMp4(source) : null;
+  if (audio?.layout.kind !== 'mp4' || audio.layout.codec !== 'alac') {
+    return null;
+  }
+  const config = Uint8Array.from(audio.layout.codecConfig);
+  const { offsets, sizes } = await readPackets(
+    source,
+    audio.layout,
+    START,
+    audio.layout.packetCount,
+  );
+  return floatWav(
+    audio,
+    offsets.map((offset, i) =>
+      decodeAlacPacket(config, bytes.subarray(offset, offset + sizes[i])),
+    ),
+  );
+}
+
+function floatWav(
+  format: { channels: number; sampleRate: number },
+  interleaved: Float32Array[],
+): ArrayBuffer {
+  const data = interleaved.map(samples => new Uint8Array(samples.buffer));
+  const header = wavHeader({ ...format, encoding: 'f32le' }, totalLength(data));
+  return joinBytes([header, ...data]).buffer;
 }

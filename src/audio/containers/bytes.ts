@@ -21,9 +21,12 @@ export function uintLE(bytes: Uint8Array, at: number, width: number): number {
 
 /** Up to 32 bits, counted from the top bit of the first byte. */
 export function bitsAt(bytes: Uint8Array, bit: number, count: number): number {
-  const width = ((bit & 7) + count + 7) >> 3;
-  const spare = width * 8 - (bit & 7) - count;
-  return Math.floor(uintBE(bytes, bit >> 3, width) / 2 ** spare) % 2 ** count;
+  assertReadable(bit + count <= bytes.length * 8);
+  let value = 0;
+  for (let at = bit; at < bit + count; at++) {
+    value = (value << 1) | ((bytes[at >> 3] >> (7 - (at & 7))) & 1);
+  }
+  return value >>> 0;
 }
 
 /** Shorter at the end of `bytes`, so that it can probe for a tag. */

@@ -13,9 +13,12 @@ import {
   sampleRateOf,
   streamOf,
 } from './header';
-import { findPackets, findRun, LOOK_AHEAD_BYTES } from './packets';
-
-export const PACKETS_PER_SEEK_POINT = 128;
+import {
+  findPackets,
+  findRun,
+  LOOK_AHEAD_BYTES,
+  PACKETS_PER_SEEK_POINT,
+} from './packets';
 
 /** Small enough that a block of junk, searched byte by byte, takes under a frame. */
 const BLOCK_BYTES = 131_072;

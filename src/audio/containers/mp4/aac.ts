@@ -1,6 +1,6 @@
 /** What an AAC stream decodes to. The MP4 around it often says otherwise. */
 import { assertReadable } from '../../errors';
-import { bitsAt } from '../bytes';
+import { createBitReader, type BitReader } from '../bitReader';
 import { mostHaveSbr } from './sbr';
 import type { DecodedFormat } from './types';
 
@@ -30,8 +30,6 @@ type AacConfig = {
   mayBeParametricStereo: boolean;
 };
 
-type BitReader = { take(count: number): number; left(): number };
-
 /** Like the decoders, this takes mono HE-AAC for stereo unless told that it is not. */
 export function decodedAacFormat(
   configBytes: Uint8Array,
@@ -55,12 +53,7 @@ export function decodedAacFormat(
 
 /** Reads an AudioSpecificConfig (ISO/IEC 14496-3). */
 function readAacConfig(bytes: Uint8Array): AacConfig {
-  let position = 0;
-  const bits: BitReader = {
-    take: count => bitsAt(bytes, (position += count) - count, count),
-    left: () => bytes.length * 8 - position,
-  };
-
+  const bits = createBitReader(bytes);
   let objectType = takeObjectType(bits);
   const coreRate = takeRate(bits);
   const layout = bits.take(4);

@@ -1,11 +1,12 @@
 /** Decodes WAV and AIFF in JavaScript: for tests, and where Chromium cannot. */
-import { textAt } from '../src/audio/containers/bytes';
-import { parseAudio } from '../src/audio/containers/parseAudio';
+import { textAt } from '../../src/audio/containers/bytes';
+import { parseAudio } from '../../src/audio/containers/parseAudio';
 import {
   bytesPerSample,
   type PcmEncoding,
   type PcmFormat,
-} from '../src/audio/containers/pcm/encodings';
+} from '../../src/audio/containers/pcm/encodings';
+import { memorySource } from './memorySource';
 
 export type PcmFile = PcmFormat & { frameCount: number; samples: DataView };
 
@@ -49,10 +50,9 @@ export async function openPcm(file: ArrayBuffer): Promise<PcmFile | null> {
   if (!['RIFF', 'FORM'].includes(textAt(bytes, 0))) {
     return null;
   }
-  const { layout, channels, sampleRate, frameCount } = await parseAudio({
-    size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  });
+  const { layout, channels, sampleRate, frameCount } = await parseAudio(
+    memorySource(bytes),
+  );
   if (layout.kind !== 'pcm') {
     return null;
   }
