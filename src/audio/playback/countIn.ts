@@ -10,6 +10,8 @@ const LATE_CHORD_MS = 120;
 const LONGEST_BEAT_MS = 1500;
 const BEATS_SAMPLED = 8;
 
+/** A time stretcher fades in, and would swallow a click at the very start. */
+const SILENCE_FIRST_MS = 150;
 const CLICK_MS = 40;
 const CLICK_GAIN = 0.6;
 const FIRST_CLICK_HZ = 1760;
@@ -64,11 +66,13 @@ export function renderCountIn(
   { beats, beatMs, lengthMs }: CountIn,
   sampleRate: number,
 ): Float32Array {
-  const samples = new Float32Array(framesIn(lengthMs, sampleRate));
+  const frameAt = (ms: number): number =>
+    framesIn(SILENCE_FIRST_MS + ms, sampleRate);
+  const samples = new Float32Array(frameAt(lengthMs));
   const click = renderClick(CLICK_HZ, sampleRate);
-  samples.set(renderClick(FIRST_CLICK_HZ, sampleRate));
+  samples.set(renderClick(FIRST_CLICK_HZ, sampleRate), frameAt(0));
   for (let beat = 1; beat < beats; beat++) {
-    samples.set(click, framesIn(beat * beatMs, sampleRate));
+    samples.set(click, frameAt(beat * beatMs));
   }
   return samples;
 }

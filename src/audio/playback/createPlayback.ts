@@ -10,7 +10,7 @@ import {
   stoppedClock,
   type PlaybackClock,
 } from './clock';
-import { countInAt } from './countIn';
+import { countInAt, renderCountIn } from './countIn';
 import { createFeed, type Feed } from './feed';
 import { createStream, type Stream } from './stream';
 import {
@@ -84,7 +84,7 @@ export function createPlayback(
     );
     const stream = createStream(output, {
       feed,
-      countIn,
+      clicks: countIn && renderCountIn(countIn, feed.sampleRate),
       speed: speed(),
       listener: {
         onHeard: (heardMs, inMs) => follow(heardMs, inMs, feed.loop()),

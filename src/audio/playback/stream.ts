@@ -3,7 +3,6 @@
  * next, because Android halts timers in the background.
  */
 import type { AudioOutput, BufferQueue } from '../../services/output';
-import { renderCountIn, type CountIn } from './countIn';
 import { FIRST_SLICE_MS, type Feed, type Slice } from './feed';
 
 const AHEAD_MS = 4000;
@@ -29,17 +28,20 @@ export interface Stream {
 
 type StreamOptions = {
   feed: Feed;
-  countIn: CountIn | null;
+  /** Played before the feed. */
+  clicks: Float32Array | null;
   speed: number;
   listener: StreamListener;
 };
 
 export function createStream(
   output: AudioOutput,
-  { feed, countIn, speed, listener }: StreamOptions,
+  { feed, clicks, speed, listener }: StreamOptions,
 ): Stream {
   const { sampleRate } = feed;
-  const leadInMs = countIn?.lengthMs ?? 0;
+  const msOf = ({ length }: Float32Array): number =>
+    (length * 1000) / sampleRate;
+  const leadInMs = clicks ? msOf(clicks) : 0;
   const waiting: { endMs: number; endsPass: boolean }[] = [];
   let queue: BufferQueue | null = null;
   let enqueuedMs = 0;
@@ -50,7 +52,7 @@ export function createStream(
   let whenDrained: (() => void) | null = null;
 
   function enqueue({ channels, endsPass }: Slice): void {
-    enqueuedMs += (channels[0].length * 1000) / sampleRate;
+    enqueuedMs += msOf(channels[0]);
     waiting.push({ endMs: enqueuedMs, endsPass });
     queue?.enqueue(channels);
   }
@@ -61,8 +63,7 @@ export function createStream(
       whenDrained = listener.onEnded;
       return;
     }
-    if (countIn && enqueuedMs === 0) {
-      const clicks = renderCountIn(countIn, sampleRate);
+    if (clicks && enqueuedMs === 0) {
       enqueue({ channels: slice.channels.map(() => clicks), endsPass: false });
     }
     enqueue(slice);

@@ -369,7 +369,7 @@ describe('count-in', () => {
       speedPercent: 50,
     });
     playback.play();
-    await output.advance(3900);
+    await output.advance(4200);
     expect(statuses()).toEqual(['counting']);
     expect(playback.positionMs()).toBe(3000);
     await output.advance(300);
