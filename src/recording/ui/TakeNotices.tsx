@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ImportButton } from '../../library/ui/ImportButton';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { Notice } from '../../ui/Notice';
 import { asSentence } from './asSentence';
 
@@ -16,10 +17,10 @@ export function MicrophoneDenied({
         title="Microphone access is off"
         message="Chord Finder needs the microphone to hear the chords that you play. The recording stays on this device. Allow it in settings, or import an audio file instead."
       />
-      <ButtonRow>
+      <View style={styles.actions}>
         <Button label="Open settings" kind="primary" onPress={onOpenSettings} />
         <ImportButton kind="outline" />
-      </ButtonRow>
+      </View>
     </>
   );
 }
@@ -37,3 +38,7 @@ export function TakeUnsaved({ reason, onRetry }: UnsavedProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+});
