@@ -23,6 +23,8 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   env: { es2022: true },
+  // React Native's own source is Flow, which the import rules cannot parse.
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['build/', 'test-results/', 'android/', 'ios/'],
   rules: {
     // Container formats are bit fields.
