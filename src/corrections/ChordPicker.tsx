@@ -46,7 +46,6 @@ export function ChordPicker({
 
   return (
     <Sheet
-      tall
       title="Other chord"
       onClose={onClose}
       footer={

@@ -13,6 +13,9 @@ import { Tabs } from '../ui/Tabs';
 import { Text } from '../ui/Text';
 import { chartFile, FORMATS, type Format } from './chartFile';
 
+/** Two hours run to a thousand lines, too tall for one text view. */
+const PREVIEW_LINES = 100;
+
 type Props = ChartSheetProps & { title: string };
 
 /** Shows the chart as it will be sent, then hands it to the system's share sheet. */
@@ -60,19 +63,26 @@ export function ShareChartSheet({
         />
       )}
       <ScrollView horizontal contentContainerStyle={styles.preview}>
-        <Text selectable variant="figure" style={styles.chart}>
-          {file.text}
+        <Text variant="figure" style={styles.chart}>
+          {previewOf(file.text)}
         </Text>
       </ScrollView>
       {hasFailed && (
         <Dialog
           title="The chart wasn't shared"
-          message="Try again, or select its text and copy it."
+          message="Try again, or choose another app to send it to."
           onClose={() => setFailed(false)}
         />
       )}
     </Sheet>
   );
+}
+
+function previewOf(text: string): string {
+  const lines = text.trimEnd().split('\n');
+  const rest =
+    lines.length > PREVIEW_LINES ? ['… and the rest, when shared'] : [];
+  return [...lines.slice(0, PREVIEW_LINES), ...rest].join('\n');
 }
 
 const styles = StyleSheet.create({

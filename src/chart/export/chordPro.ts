@@ -54,5 +54,5 @@ function directive(name: string, value: string | number | null): string[] {
 /** A brace would end the directive. `a="b"` would be an attribute, and has no escape. */
 function asText(value: string): string {
   const escaped = value.replace(/[\\{}]/g, '\\$&');
-  return /=\s*"/.test(value) ? escaped.replace(/"/g, '”') : escaped;
+  return /[=]\s*"/.test(value) ? escaped.replace(/"/g, '”') : escaped;
 }

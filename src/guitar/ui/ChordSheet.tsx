@@ -61,7 +61,9 @@ export function ChordSheet({
           </Text>
           {soundsAs !== null && (
             <View style={styles.details}>
-              <Details items={[`sounds as ${soundsAs}`, `capo ${view.capo}`]} />
+              <Details
+                items={[`sounds as ${soundsAs}`, `capo\u00A0${view.capo}`]}
+              />
             </View>
           )}
         </View>

@@ -2,11 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { spokenShape } from '../describeShape';
-import { FRETBOARD_SIZE } from '../drawFretboard';
 import type { Shape } from '../shapes';
 import { StillFretboard } from './StillFretboard';
 
 const MIN_CELL_DP = { large: 140, small: 108 };
+/** Cells grow with the screen's short side from here, so a tablet's sheet fills. */
+const GROW_FROM_DP = 540;
+const MAX_DIAGRAM_PER_MIN_CELL = 1.2;
 const SHEET_MARGINS_DP = 2 * (spacing.md + sizes.hairline);
 
 export type DiagramSize = keyof typeof MIN_CELL_DP;
@@ -25,9 +27,11 @@ type Props = {
 
 /** As many columns of diagrams as fit across a sheet. */
 export function ShapeGrid({ diagrams, size, leftHanded }: Props): ReactElement {
-  const across =
-    Math.min(useWindowDimensions().width, sizes.column) - SHEET_MARGINS_DP;
-  const columns = Math.max(1, Math.floor(across / MIN_CELL_DP[size]));
+  const screen = useWindowDimensions();
+  const shortSide = Math.min(screen.width, screen.height);
+  const minCell = MIN_CELL_DP[size] * Math.max(1, shortSide / GROW_FROM_DP);
+  const across = Math.min(screen.width, sizes.column) - SHEET_MARGINS_DP;
+  const columns = Math.max(1, Math.floor(across / minCell));
   const width = Math.floor(across / columns);
   return (
     <View style={styles.grid}>
@@ -42,7 +46,10 @@ export function ShapeGrid({ diagrams, size, leftHanded }: Props): ReactElement {
           {above}
           <StillFretboard
             shape={shape}
-            width={Math.min(width, FRETBOARD_SIZE)}
+            width={Math.min(
+              width,
+              Math.round(minCell * MAX_DIAGRAM_PER_MIN_CELL),
+            )}
             leftHanded={leftHanded}
           />
           {below}
