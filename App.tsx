@@ -9,6 +9,7 @@ import { createAppStore } from './src/app/store';
 import { LibraryGate } from './src/library/ui/LibraryGate';
 import { loadPrefs } from './src/prefs/prefsSlice';
 import type { Services } from './src/services';
+import { ColorsContext, SCHEMES } from './src/theme/tokens';
 import { TypefacesProvider } from './src/theme/Typefaces';
 
 export function App({ services }: { services: Services }): ReactElement {
@@ -23,11 +24,13 @@ export function App({ services }: { services: Services }): ReactElement {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-            <TypefacesProvider>
-              <LibraryGate>
-                <Navigator />
-              </LibraryGate>
-            </TypefacesProvider>
+            <ColorsContext value={dark ? SCHEMES.dark : SCHEMES.light}>
+              <TypefacesProvider>
+                <LibraryGate>
+                  <Navigator />
+                </LibraryGate>
+              </TypefacesProvider>
+            </ColorsContext>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </Provider>

@@ -2,7 +2,8 @@
  * Ink on paper: greys give hierarchy, and the one accent is kept for the
  * playhead, the recording light and Delete. LOOK.md gives the reasons.
  */
-import { useColorScheme, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import type { TextStyle } from 'react-native';
 
 const LIGHT = {
   paper: '#FFFFFF',
@@ -33,8 +34,11 @@ const DARK: Colors = {
 
 export const SCHEMES = { light: LIGHT, dark: DARK };
 
+/** The app fills it once, so that no label subscribes to the system's scheme itself. */
+export const ColorsContext = createContext(LIGHT);
+
 export function useColors(): Colors {
-  return SCHEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return useContext(ColorsContext);
 }
 
 export const spacing = {

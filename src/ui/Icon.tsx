@@ -1,5 +1,5 @@
 /** Icons are a few strokes in a 24 dp square, so they are views and need no canvas. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useColors, type Colors } from '../theme/tokens';
 
@@ -85,7 +85,10 @@ export type IconName = keyof typeof ICONS;
 
 type Props = { name: IconName; tone?: keyof Colors };
 
-export function Icon({ name, tone = 'ink' }: Props): ReactElement {
+export const Icon = memo(function IconStrokes({
+  name,
+  tone = 'ink',
+}: Props): ReactElement {
   const color = useColors()[tone];
   return (
     <View aria-hidden style={styles.square}>
@@ -94,7 +97,7 @@ export function Icon({ name, tone = 'ink' }: Props): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   square: { width: SIZE_DP, height: SIZE_DP },
