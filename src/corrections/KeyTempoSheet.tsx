@@ -8,7 +8,6 @@ import {
 } from '../chart/partEdits';
 import { formatTempo } from '../chart/tempo';
 import type { ChartSheetProps } from '../chart/view';
-import { Details } from '../guitar/ui/Details';
 import { keyName } from '../theory/names';
 import { relativeKey } from '../theory/scales';
 import { fingeredKey, recordedKey } from '../theory/shift';
@@ -17,6 +16,7 @@ import { speak } from '../theory/spoken';
 import type { Key, Mode } from '../theory/types';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { Details } from '../ui/Details';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { ChoiceGrid } from './ChoiceGrid';

@@ -7,11 +7,11 @@ import type { Editing } from '../../corrections/editing';
 import { spacing } from '../../theme/tokens';
 import { displayChord } from '../../theory/display';
 import { fingeredKey } from '../../theory/shift';
+import { Details } from '../../ui/Details';
 import { Sheet } from '../../ui/Sheet';
 import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { ShapesTab, VariationsTab } from './ChordTabs';
-import { Details } from './Details';
 
 const TABS = ['Shapes', 'Variations', 'Correct'] as const;
 const MAX_FONT_SCALE = 1.2;

@@ -8,9 +8,9 @@ import {
 } from '../../chart/lookups';
 import { chartAsShown, type ChartSheetProps } from '../../chart/view';
 import { displayChord, displayKey } from '../../theory/display';
+import { Details } from '../../ui/Details';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { Details } from './Details';
 import { easiestShape } from '../shapes';
 import { ShapeGrid, type Diagram } from './ShapeGrid';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { speak } from '../../theory/spoken';
-import { Text } from '../../ui/Text';
+import { speak } from '../theory/spoken';
+import { Text } from './Text';
 
 type Props = { items: (string | null | false)[] };
 
