@@ -19,15 +19,15 @@ export function toWav({ channels, sampleRate }: Pcm): Uint8Array {
   ]);
 }
 
-export async function toMp3({
-  channels,
-  sampleRate,
-}: Pcm): Promise<Uint8Array> {
+export async function toMp3(
+  { channels, sampleRate }: Pcm,
+  rate: { bitrate: 128 } | { vbrQuality: number } = { bitrate: 128 },
+): Promise<Uint8Array> {
   const encoder = await createMp3Encoder();
   encoder.configure({
     channels: channels.length === 1 ? 1 : 2,
     sampleRate,
-    bitrate: 128,
+    ...rate,
   });
   // The encoder reuses the array that it returns.
   return joinBytes([encoder.encode(channels).slice(), encoder.finalize()]);

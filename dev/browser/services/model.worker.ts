@@ -7,6 +7,8 @@ const MODEL_URL = new URL('../../../assets/model/chords.onnx', import.meta.url);
 
 env.wasm.numThreads = 1;
 const session = InferenceSession.create(MODEL_URL.href);
+// A failure to load is reported by each run.
+session.catch(() => {});
 
 expose({
   run: async inputs => runSession(await session, Tensor, inputs),

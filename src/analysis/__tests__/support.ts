@@ -1,14 +1,16 @@
 import { createInlineCompute } from '../../../dev/node/compute';
 import { loadNodeModel } from '../../../dev/node/model';
+import { written } from '../../../test/notation';
 import { createPcmDecoder } from '../../../test/standIns/decoder';
 import { createMemoryFiles } from '../../../test/standIns/files';
 import { toWav, type Pcm } from '../../../test/synth';
 import { indexAudio } from '../../audio/indexAudio';
 import { createAudioReader, type AudioReader } from '../../audio/reader';
-import { chordOf, keyOf } from '../../chart/lookups';
+import { keyOf } from '../../chart/lookups';
 import type { Chart, KeyAndTempo } from '../../chart/types';
 import type { ModelRunner } from '../../services/model';
-import { chordName, keyName } from '../../theory/names';
+import { keyName } from '../../theory/names';
+import { withPlainAccidentals } from '../../theory/spelling';
 import { analyzeAudio } from '../analyzeAudio';
 
 let loading: Promise<ModelRunner> | undefined;
@@ -37,12 +39,7 @@ export async function hear(sound: Pcm): Promise<Chart> {
 
 /** As `strum` takes them: `'G D/F# N Em7'`. */
 export function chordsOf(chart: Chart): string {
-  return chart.segments
-    .map(chordOf)
-    .map(chord => (chord ? chordName(chord, keyOf(chart)) : 'N'))
-    .join(' ')
-    .replace(/♯/g, '#')
-    .replace(/♭/g, 'b');
+  return withPlainAccidentals(written(chart).replace(/:\S+/g, ''));
 }
 
 export function keyNameOf(piece: KeyAndTempo): string {

@@ -3,6 +3,7 @@
  * runtime, so each function that it reaches is a worklet, defined above its caller.
  */
 import { MIN_SEGMENT_MS } from '../../chart/limits';
+import { longestOf } from '../../chart/lookups';
 import type { Chart, Part } from '../../chart/types';
 import type { Key } from '../../theory/types';
 import { NO_CHORD, type Hearing, type Span } from '../frames';
@@ -76,9 +77,7 @@ export function writeChartWith(hearing: Hearing, settings: Settings): Chart {
     tempoBpm,
     name: null,
   }));
-  const longest = parts.reduce((a, b) =>
-    b.endMs - b.startMs > a.endMs - a.startMs ? b : a,
-  );
+  const longest = longestOf(parts);
   return {
     keyRoot: longest.keyRoot,
     keyMode: longest.keyMode,
