@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../app/hooks';
 import { keyOf } from '../chart/lookups';
 import { formatTempo } from '../chart/tempo';
-import { sizes, spacing, typography } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { displayKey } from '../theory/display';
 import { speak } from '../theory/spoken';
 import { Button } from '../ui/Button';
@@ -16,6 +16,8 @@ import { useOpenSheet } from './useOpenSheet';
 
 const MAX_FONT_SCALE = 1.2;
 const FACTS_LINE_DP = 20;
+const NOTE_LINE_DP = 17;
+const TITLE_INDENT_DP = 36;
 
 export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
   const openSheet = useOpenSheet();
@@ -24,7 +26,6 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
   const partIndex = useCurrentPartIndex();
   const part = chart.parts[partIndex] ?? chart;
   const facts = `${displayKey(keyOf(part), shift)} · ${formatTempo(part.tempoBpm)}`;
-  const notes = headerNotes(chart, partIndex, shift).join(' · ');
 
   return (
     <View>
@@ -37,7 +38,6 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
             <Text
               variant="figure"
               tone="pencil"
-              numberOfLines={1}
               aria-label={speak(facts)}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.shrinks}
@@ -55,15 +55,21 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
         }
       />
       {/* Keeps its line while empty, so that transposing moves nothing. */}
-      <Text
-        variant="caption"
-        tone="pencil"
-        aria-label={speak(notes)}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.notes}
-      >
-        {notes}
-      </Text>
+      <View style={styles.notes}>
+        {headerNotes(chart, partIndex, shift).map(note => (
+          <Text
+            key={note}
+            variant="caption"
+            tone="pencil"
+            numberOfLines={1}
+            aria-label={speak(note)}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.note}
+          >
+            {note}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -89,5 +95,12 @@ const styles = StyleSheet.create({
     marginLeft: -10,
     marginRight: -spacing.md,
   },
-  notes: { minHeight: typography.caption.lineHeight, marginLeft: 36 },
+  notes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    minHeight: NOTE_LINE_DP,
+    marginLeft: TITLE_INDENT_DP,
+  },
+  note: { fontSize: 13, lineHeight: NOTE_LINE_DP },
 });

@@ -15,8 +15,10 @@ import { MenuButton, PlayerHeader } from './PlayerHeader';
 import { Timeline } from './timeline/Timeline';
 
 /** Shares of the height that the card may take. */
-const CARD_SHARES = { portrait: 0.19, unfolded: 0.25, 'side-by-side': 0.45 };
+const CARD_SHARES = { portrait: 0.2, unfolded: 0.26 };
 const SIDE_COLUMN = { share: 0.42, minDp: 288, maxDp: 440 };
+/** The heights that the side column's parts need, with their margins. */
+const SIDE_DP = { card: 112, banner: 76, controls: 164 };
 
 type Props = { onBack: () => void; onRelinked: () => void };
 
@@ -36,10 +38,12 @@ export function PlayerLayout({ onBack, onRelinked }: Props): ReactElement {
     paddingRight: insets.right + spacing.md,
   };
   const width = window.width - margins.paddingLeft - margins.paddingRight;
+  const height = window.height - margins.paddingTop - margins.paddingBottom;
+  const banners = <Banners onRelinked={onRelinked} />;
   const chart = (
     <View style={styles.fill}>
       <Timeline />
-      <Banners onRelinked={onRelinked} />
+      {banners}
     </View>
   );
 
@@ -64,8 +68,9 @@ export function PlayerLayout({ onBack, onRelinked }: Props): ReactElement {
     );
   }
 
-  const cardHeight = window.height * CARD_SHARES[layout.kind];
   if (layout.kind === 'side-by-side') {
+    const hasBannerRoom =
+      height >= SIDE_DP.card + SIDE_DP.banner + SIDE_DP.controls;
     const sideWidth = Math.round(
       clamp(width * SIDE_COLUMN.share, SIDE_COLUMN.minDp, SIDE_COLUMN.maxDp),
     );
@@ -73,11 +78,20 @@ export function PlayerLayout({ onBack, onRelinked }: Props): ReactElement {
       <View style={[styles.row, margins]}>
         <View style={styles.fill}>
           <PlayerHeader onBack={onBack} />
-          {chart}
+          <Timeline />
+          {!hasBannerRoom && banners}
         </View>
         <View style={[styles.side, { width: sideWidth }]}>
-          <ChordCard width={sideWidth} maxHeight={cardHeight} />
-          <Controls width={sideWidth} />
+          <ChordCard
+            width={sideWidth}
+            maxHeight={
+              height - SIDE_DP.controls - (hasBannerRoom ? SIDE_DP.banner : 0)
+            }
+          />
+          <View style={styles.foot}>
+            {hasBannerRoom && banners}
+            <Controls width={sideWidth} />
+          </View>
         </View>
       </View>
     );
@@ -87,7 +101,10 @@ export function PlayerLayout({ onBack, onRelinked }: Props): ReactElement {
     <View style={[styles.column, margins]}>
       <View style={styles.top}>
         <PlayerHeader onBack={onBack} />
-        <ChordCard width={width} maxHeight={cardHeight} />
+        <ChordCard
+          width={width}
+          maxHeight={height * CARD_SHARES[layout.kind]}
+        />
       </View>
       {chart}
       <Controls width={width} />
@@ -99,6 +116,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, gap: spacing.sm },
   row: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  top: { gap: spacing.xs, marginBottom: -spacing.sm },
+  top: { gap: spacing.sm, marginBottom: -spacing.sm },
+  foot: { gap: spacing.sm },
   side: { justifyContent: 'space-between', paddingTop: spacing.md },
 });

@@ -1,5 +1,6 @@
 /** Measures and draws text in the bundled faces. Skia's plain text has no fallback for ♭ and ♯. */
 import {
+  FontHinting,
   Skia,
   type SkCanvas,
   type SkFont,
@@ -50,7 +51,8 @@ function createLettering(typefaces: Typefaces): Lettering {
 
   function makeFont(face: keyof Typefaces, size: number): SkFont {
     const font = Skia.Font(typefaces[face], size);
-    // Hinted advances would not scale with the size.
+    // Hinted outlines and advances would not scale with the size.
+    font.setHinting(FontHinting.None);
     font.setLinearMetrics(true);
     return font;
   }

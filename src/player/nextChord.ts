@@ -7,6 +7,8 @@ import { sameChord } from '../theory/chords';
 
 /** Slower than any tempo: beats this far apart have an unsure stretch between them. */
 const MAX_BEAT_MS = 1600;
+/** Beats that seem to slow by more than this have some missing between them. */
+const MAX_SLOWING = 1.15;
 /** A chord struck this share of a beat early is on that beat. */
 const EARLY_SHARE = 0.25;
 const MINUTE_MS = 60_000;
@@ -71,22 +73,25 @@ export function formatCountdown(route: Span[], speedPercent: number): string {
 export function countBeats(beatsMs: number[], route: Span[]): number | null {
   let count = 0;
   for (const { startMs, endMs } of route) {
-    const from = beatsTo(beatsMs, startMs);
-    const to = beatsTo(beatsMs, endMs);
+    const from = pulseAt(beatsMs, startMs);
+    const to = pulseAt(beatsMs, endMs);
     if (
-      from === null ||
-      to === null ||
-      endMs - startMs > (to - from + 1) * MAX_BEAT_MS
+      !from ||
+      !to ||
+      endMs - startMs > (to.beats - from.beats + 1) * from.beatMs * MAX_SLOWING
     ) {
       return null;
     }
-    count += Math.round(to) - Math.floor(from + EARLY_SHARE);
+    count += Math.round(to.beats) - Math.floor(from.beats + EARLY_SHARE);
   }
   return Math.max(1, count);
 }
 
-/** The beat's index plus the share of it that has passed. */
-function beatsTo(beatsMs: number[], ms: number): number | null {
+/** `beats` is the beat's index plus the share of it that has passed. */
+function pulseAt(
+  beatsMs: number[],
+  ms: number,
+): { beats: number; beatMs: number } | null {
   const last = lastIndexAtMost(beatsMs.length, index => beatsMs[index], ms);
   // Just outside a run of beats, its first or last beat gives the pace.
   for (const near of [last, last + 1, last - 1]) {
@@ -94,7 +99,7 @@ function beatsTo(beatsMs: number[], ms: number): number | null {
     const beatMs = beatsMs[index + 1] - beatsMs[index];
     const share = (ms - beatsMs[index]) / beatMs;
     if (beatMs <= MAX_BEAT_MS && share >= -1 && share <= 2) {
-      return index + share;
+      return { beats: index + share, beatMs };
     }
   }
   return null;

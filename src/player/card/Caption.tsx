@@ -4,6 +4,8 @@ import { typography } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 
 const LINE_DP = 18;
+/** Captions grow more slowly than the chord that they serve. */
+const GROWTH_EXPONENT = 0.7;
 /** The card's columns are fixed, so its small text cannot grow as far as running text. */
 const MAX_FONT_SCALE = 1.25;
 
@@ -14,7 +16,7 @@ function useGrowth(cardScale: number): number {
   const { fontScale } = useWindowDimensions();
   return Math.max(
     1,
-    Math.sqrt(cardScale),
+    cardScale ** GROWTH_EXPONENT,
     Math.min(fontScale, MAX_FONT_SCALE * Math.min(1, cardScale)),
   );
 }

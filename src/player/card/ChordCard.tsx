@@ -10,6 +10,7 @@ import { Touchable } from '../../ui/Touchable';
 import { askForShapes } from '../actions';
 import type { Size } from '../layout';
 import { useCurrentSegment, usePlayer } from '../playerContext';
+import { arrangeCard } from './arrangeCard';
 import { Caption, useCaptionHeight } from './Caption';
 import { ChordName } from './ChordName';
 import { NEXT_WIDTH_DP, NextChord } from './NextChord';
@@ -20,8 +21,8 @@ const NAME_DP = 96;
 const DESCENDER_DP = 13;
 const DIAGRAM_DP = 104;
 const IN_A_ROW: Size = { width: 358, height: 118 };
-/** A tall column gives the name a line of its own. */
-const STACKED: Size = { width: 200, height: 236 };
+/** In a tall column: the name, the diagram and the next chord, one under another. */
+const STACKED: Size = { width: 145, height: 350 };
 
 /** The card is as large as fits in `width` and `maxHeight`. */
 export function ChordCard({
@@ -36,10 +37,11 @@ export function ChordCard({
   const leftHanded = useAppSelector(({ prefs }) => prefs.leftHanded);
   const chord = useDisplay(useCurrentSegment());
 
-  const scaleFor = (size: Size): number =>
-    Math.min(width / size.width, maxHeight / size.height);
-  const isStacked = scaleFor(STACKED) > scaleFor(IN_A_ROW);
-  const scale = scaleFor(isStacked ? STACKED : IN_A_ROW);
+  const { isStacked, scale } = arrangeCard(
+    { width, height: maxHeight },
+    IN_A_ROW,
+    STACKED,
+  );
   const diagramWidth = Math.round(DIAGRAM_DP * scale);
   const spare = width - IN_A_ROW.width * scale;
   const nameWidth = Math.floor(
@@ -51,7 +53,7 @@ export function ChordCard({
   const openShapes = (): void => dispatch(askForShapes(deck.positionMs()));
 
   return (
-    <View style={[styles.card, isStacked && styles.stacked]}>
+    <View style={isStacked ? styles.stacked : styles.row}>
       <Touchable
         aria-label={spokenCard(chord)}
         accessibilityHint="Shows its shapes while paused"
@@ -97,7 +99,7 @@ export function ChordCard({
           leftHanded={leftHanded}
         />
       </Touchable>
-      <NextChord withBeats scale={scale} align="right" />
+      <NextChord withBeats scale={scale} align={isStacked ? 'left' : 'right'} />
     </View>
   );
 }
@@ -122,12 +124,12 @@ function spokenCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
+  row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
   },
-  stacked: { flexWrap: 'wrap', alignItems: 'center' },
+  stacked: { alignItems: 'flex-start', gap: spacing.lg },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

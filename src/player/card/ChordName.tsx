@@ -1,35 +1,28 @@
-/**
- * A chord's name in a box of fixed size. A long name shrinks about its baseline,
- * so nothing around it moves. The root leads and the rest is set smaller, which
- * keeps most names at full height.
- */
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useLettering } from '../lettering';
+import { placeName, SUFFIX_SIZE, type Placed } from './placeName';
 
-/** Shares of the root's size. */
-const SUFFIX_SIZE = 0.66;
-const NUMERAL_SIZE = 0.3;
-const NUMERAL_GAP = 0.08;
-const CAP_HEIGHT = 0.72;
 const LINE_HEIGHT = 1.2;
 /** Where the serif's baseline falls in such a line. */
 const LINE_BASELINE = 0.9425;
-/** Platforms round glyph widths up, and a name must never wrap. */
-const SLACK_DP = 4;
-const MIN_NUMERAL_DP = 14;
+
+export type Align = 'left' | 'center' | 'right';
 
 type Props = {
   name: string;
+  spoken?: string;
   numeral?: string;
   size: number;
   width: number;
-  align: 'left' | 'center' | 'right';
+  align: Align;
 };
 
+/** A box of fixed size: a long name shrinks about its baseline, so nothing around it moves. */
 export function ChordName({
   name,
+  spoken,
   numeral = '',
   size,
   width,
@@ -40,39 +33,25 @@ export function ChordName({
     lettering?.widthOf(text, { face: 'serif', size: 1 }) ?? text.length;
   const root = name.slice(0, 1);
   const suffix = name.slice(1);
-  const nameEms =
-    ems(root) + ems(suffix) * SUFFIX_SIZE + (numeral ? NUMERAL_GAP : 0);
-  const room = width - SLACK_DP;
-  const rootSize = Math.floor(
-    Math.min(
-      size,
-      room / (nameEms + ems(numeral) * NUMERAL_SIZE),
-      (room - ems(numeral) * MIN_NUMERAL_DP) / nameEms,
-    ),
+  const placed = placeName(
+    { root: ems(root), suffix: ems(suffix), numeral: ems(numeral) },
+    size,
+    width,
   );
-  const baseline = Math.round(size * CAP_HEIGHT);
-  const onBaseline = (fontSize: number): TextStyle => ({
-    fontSize,
-    lineHeight: fontSize * LINE_HEIGHT,
-    top: baseline - fontSize * LINE_BASELINE,
-  });
 
   return (
-    <View style={{ width, height: baseline }}>
+    <View style={{ width, height: placed.name.baseline }}>
       <Text
         variant="name"
+        aria-label={spoken}
         allowFontScaling={false}
-        style={[
-          styles.placed,
-          onBaseline(rootSize),
-          { width, textAlign: align },
-        ]}
+        style={[styleOf(placed.name), { width, textAlign: align }]}
       >
         {root}
         <Text
           variant="name"
           allowFontScaling={false}
-          style={{ fontSize: rootSize * SUFFIX_SIZE }}
+          style={{ fontSize: Math.floor(placed.name.fontSize * SUFFIX_SIZE) }}
         >
           {suffix}
         </Text>
@@ -82,11 +61,7 @@ export function ChordName({
           variant="name"
           tone="pencil"
           allowFontScaling={false}
-          style={[
-            styles.placed,
-            onBaseline(Math.max(MIN_NUMERAL_DP, rootSize * NUMERAL_SIZE)),
-            { left: rootSize * nameEms },
-          ]}
+          style={styleOf(placed.numeral)}
         >
           {numeral}
         </Text>
@@ -95,10 +70,16 @@ export function ChordName({
   );
 }
 
-const styles = StyleSheet.create({
-  placed: {
+function styleOf({ fontSize, left, baseline }: Placed): TextStyle {
+  // Android would round a fractional size up.
+  const wholeSize = Math.floor(fontSize);
+  return {
     position: 'absolute',
+    left,
+    top: baseline - wholeSize * LINE_BASELINE,
+    fontSize: wholeSize,
+    lineHeight: wholeSize * LINE_HEIGHT,
     includeFontPadding: false,
     pointerEvents: 'none',
-  },
-});
+  };
+}

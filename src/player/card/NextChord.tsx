@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption, useCaptionHeight } from './Caption';
-import { ChordName } from './ChordName';
+import { ChordName, type Align } from './ChordName';
 import { useBeatsLeft, useCountdown, useNextChord } from './readouts';
 
 /** At a scale of 1. */
@@ -9,16 +9,15 @@ export const NEXT_WIDTH_DP = 84;
 const NAME_DP = 38;
 const GAP_DP = 6;
 
-type Props = { scale: number; align: 'left' | 'right'; withBeats: boolean };
+type Props = { scale: number; align: Align; withBeats: boolean };
 
 export function NextChord({ scale, align, withBeats }: Props): ReactElement {
   const next = useNextChord();
   const height = useCaptionHeight(withBeats ? 2 : 1, scale);
   return (
     <View
-      accessible
       role="group"
-      aria-label={`Next: ${next?.spoken ?? 'End'}`}
+      aria-label="Next chord"
       style={[styles[align], { gap: GAP_DP * scale }]}
     >
       <Caption variant="label" scale={scale}>
@@ -26,6 +25,7 @@ export function NextChord({ scale, align, withBeats }: Props): ReactElement {
       </Caption>
       <ChordName
         name={next?.name ?? 'End'}
+        spoken={next?.spoken}
         size={NAME_DP * scale}
         width={NEXT_WIDTH_DP * scale}
         align={align}
@@ -55,5 +55,6 @@ function Beats({ scale }: { scale: number }): ReactElement | null {
 
 const styles = StyleSheet.create({
   left: { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
   right: { alignItems: 'flex-end' },
 });

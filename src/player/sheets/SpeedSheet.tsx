@@ -12,6 +12,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Stepper } from '../../ui/Stepper';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { practiceChanged, type Practice } from '../playerSlice';
+import { selectChart } from '../selectors';
 
 const STEP_PERCENT = 5;
 const PRESETS = [MIN_SPEED_PERCENT, 75, 100, MAX_SPEED_PERCENT];
@@ -19,6 +20,9 @@ const PRESETS = [MIN_SPEED_PERCENT, 75, 100, MAX_SPEED_PERCENT];
 export function SpeedSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const practice = useAppSelector(({ player }) => player.practice);
+  const hasTempo = useAppSelector(selectChart).parts.some(
+    part => part.tempoBpm !== null,
+  );
   const change = (changes: Partial<Practice>): void =>
     void dispatch(practiceChanged(changes));
 
@@ -52,7 +56,12 @@ export function SpeedSheet({ onClose }: { onClose: () => void }): ReactElement {
       />
       <SwitchRow
         label="Count-in"
-        detail="A bar of clicks when you press Play."
+        detail={
+          hasTempo
+            ? 'A bar of clicks when you press Play.'
+            : 'No tempo was found to count in.'
+        }
+        disabled={!hasTempo}
         on={practice.countInEnabled}
         onChange={countInEnabled => change({ countInEnabled })}
       />

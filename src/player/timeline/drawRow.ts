@@ -21,15 +21,14 @@ import type { Pen } from './pen';
 
 const STRIP_TYPE: Type = { face: 'mono', size: 10 };
 const NUMERAL_TYPE: Type = { face: 'serif', size: 13 };
-const BASELINE_DP = { strip: -4, name: 27, numeral: 45 };
+const BASELINE_DP = { strip: -5, name: 27, numeral: 45 };
 const NAME_INSET_DP = 7;
-const MIN_NAME_MARGIN_DP = 3;
 const STRIP_GAP_DP = 8;
 const TICK_DP = { beat: 3, bar: 7 };
 /** Ticks nearer than this are a blur, so they are left out. */
 const MIN_TICK_GAP_DP = 12;
 const HEAVY_RULE_DP = 3;
-const HANDLE_DP = { width: 8, height: 18 };
+const HANDLE_DP = { width: 10, height: 13, top: -3 };
 
 export type Scene = {
   chart: Chart;
@@ -59,11 +58,11 @@ export function drawRow(pen: Pen, scene: Scene, grid: Grid, row: number): void {
   }
   pen.box('rule', staff.left, 0, staff.width, 1);
   pen.box('rule', staff.left, BLOCK_DP - 1, staff.width, 1);
+  drawStrip(pen, scene, grid, row, staff.left);
   for (const block of blocks) {
     drawBlock(pen, scene, block);
   }
   drawTicks(pen, scene, grid, row);
-  drawStrip(pen, scene, grid, row, staff.left);
   if (shaded) {
     drawLoop(pen, shaded, scene.hasHandles);
   }
@@ -85,14 +84,22 @@ function drawBlock(pen: Pen, scene: Scene, block: Block): void {
   }
 
   const display = displaySegment(scene.chart, segment, scene.shift);
-  const name = fitName(display, width - 1 - MIN_NAME_MARGIN_DP, pen.widthOf);
+  const name = fitName(display, width, pen.widthOf);
   if (!name) {
     return;
   }
   const x = left + Math.min(NAME_INSET_DP, (width + 1 - name.width) / 2);
   const quiet: keyof Colors = inked ? 'paper' : 'pencil';
   const isPlain = startsHere && !doubtful && !inked && segment.root !== null;
-  pen.text(isPlain ? 'ink' : quiet, name.text, name.type, x, BASELINE_DP.name);
+  name.lines.forEach((line, index) =>
+    pen.text(
+      isPlain ? 'ink' : quiet,
+      line,
+      name.type,
+      x,
+      BASELINE_DP.name + index * name.type.size,
+    ),
+  );
 
   const numeral = doubtful ? `${display.numeral} ?` : display.numeral;
   if (
@@ -174,11 +181,10 @@ function drawLoop(pen: Pen, piece: Piece, hasHandles: boolean): void {
   }
 }
 
-/** The slider's thumb, outlined so that it shows against the current block. */
+/** Above the names, and outlined so that it shows against the current block. */
 function drawHandle(pen: Pen, centre: number): void {
-  const { width, height } = HANDLE_DP;
+  const { width, height, top } = HANDLE_DP;
   const left = centre - width / 2;
-  const top = Math.round((BLOCK_DP - height) / 2);
   pen.box('paper', left - 1, top - 1, width + 2, height + 2);
   pen.box('ink', left, top, width, height);
 }

@@ -2,28 +2,53 @@ import type { ChordDisplay } from '../../theory/display';
 import type { Lettering, Type } from '../lettering';
 
 /** A few fixed sizes keep the glyph cache warm while a pinch resizes every block. */
-const NAME_TYPES: Type[] = [22, 18, 15, 12].map(size => ({
-  face: 'serif',
-  size,
-}));
+const SIZES = [22, 18, 15, 12];
+const STACKED_SIZES = [12, 9];
+/** The air around a name, in ems. */
+const MARGIN = 0.36;
 
-export type FittedName = { text: string; type: Type; width: number };
+export type FittedName = { lines: string[]; type: Type; width: number };
+
+type Names = Pick<ChordDisplay, 'name' | 'shortNames'>;
+
+const settings = new WeakMap<Names, FittedName[]>();
 
 /**
- * Shrinks the name, then shortens it. Null when nothing true fits: a bare "A"
- * for Am would be a wrong chord.
+ * Shrinks the name, then shortens it, then sets its quality under its root.
+ * Null when nothing true fits: a bare "A" for Am would be a wrong chord.
  */
 export function fitName(
-  { name, shortNames }: Pick<ChordDisplay, 'name' | 'shortNames'>,
+  names: Names,
   room: number,
   widthOf: Lettering['widthOf'],
 ): FittedName | null {
-  for (const text of [name, ...shortNames]) {
-    const ems = widthOf(text, { face: 'serif', size: 1 });
-    const type = NAME_TYPES.find(({ size }) => ems * size <= room);
-    if (type) {
-      return { text, type, width: ems * type.size };
-    }
+  const known = settings.get(names) ?? settingsOf(names, widthOf);
+  settings.set(names, known);
+  return (
+    known.find(({ width, type }) => width + MARGIN * type.size <= room) ?? null
+  );
+}
+
+/** Best first. */
+function settingsOf(
+  { name, shortNames }: Names,
+  widthOf: Lettering['widthOf'],
+): FittedName[] {
+  function set(lines: string[], size: number): FittedName {
+    const type: Type = { face: 'serif', size };
+    return {
+      lines,
+      type,
+      width: Math.max(...lines.map(line => widthOf(line, type))),
+    };
   }
-  return null;
+  const stacked = (shortNames.at(-1) ?? name)
+    .split(/^(.[♭♯]?)/)
+    .filter(Boolean);
+  return [
+    ...[name, ...shortNames].flatMap(text =>
+      SIZES.map(size => set([text], size)),
+    ),
+    ...STACKED_SIZES.map(size => set(stacked, size)),
+  ];
 }

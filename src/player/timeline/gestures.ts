@@ -13,6 +13,7 @@ import {
   cancelAnimation,
   useSharedValue,
   withDecay,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAppSelector } from '../../app/hooks';
@@ -33,6 +34,8 @@ import type { Viewport } from './useViewport';
 const LONG_PRESS_MS = 450;
 /** A finger that travels this far is dragging, not pressing. */
 const SLOP_DP = 10;
+/** For this long a tap only stops a fling. After it the rows barely creep. */
+const FLING_MS = 600;
 
 export function useTimelineGesture(
   viewport: Viewport,
@@ -42,6 +45,7 @@ export function useTimelineGesture(
   const { tap, hold } = useTimelineActions();
   // Taken on touch, since Follow may move the rows under a resting finger.
   const touchedMs = useSharedValue(0);
+  const stoppedFling = useSharedValue(false);
 
   const press = useTapGesture({
     maxDistance: SLOP_DP,
@@ -51,7 +55,9 @@ export function useTimelineGesture(
     },
     onActivate: () => {
       'worklet';
-      scheduleOnRN(tap, touchedMs.get());
+      if (!stoppedFling.get()) {
+        scheduleOnRN(tap, touchedMs.get());
+      }
     },
   });
   const longPress = useLongPressGesture({
@@ -64,24 +70,32 @@ export function useTimelineGesture(
   });
   return useCompetingGestures(
     usePinch(viewport, frame),
-    useDrag(viewport, frame),
+    useDrag(viewport, frame, stoppedFling),
     longPress,
     press,
   );
 }
 
 /** Moves an end of the loop if it starts on one, and otherwise scrolls. */
-function useDrag({ grid, scrollY }: Viewport, frame: Frame): PanGesture {
+function useDrag(
+  { grid, scrollY }: Viewport,
+  frame: Frame,
+  stoppedFling: SharedValue<boolean>,
+): PanGesture {
   const { dragEnd, dropEnd, stopFollowing } = useTimelineActions();
   const loop = useAppSelector(selectLoop);
   const grabbed = useSharedValue<LoopEnd | null>(null);
   const isCoasting = useSharedValue(false);
+  const releasedAtMs = useSharedValue(0);
 
   return usePanGesture({
     maxPointers: 1,
     minDistance: SLOP_DP,
     onBegin: ({ x, y }) => {
       'worklet';
+      stoppedFling.set(
+        isCoasting.get() && Date.now() - releasedAtMs.get() < FLING_MS,
+      );
       if (isCoasting.get()) {
         cancelAnimation(scrollY);
       }
@@ -119,6 +133,7 @@ function useDrag({ grid, scrollY }: Viewport, frame: Frame): PanGesture {
         scheduleOnRN(dropEnd);
         return;
       }
+      releasedAtMs.set(Date.now());
       isCoasting.set(true);
       scrollY.set(
         withDecay(

@@ -11,7 +11,7 @@ export const STRIP_DP = 17;
 export const BLOCK_DP = 57;
 export const ROW_DP = STRIP_DP + BLOCK_DP;
 /** How far the playhead reaches above and below the blocks. */
-export const OVERHANG_DP = 6;
+export const OVERHANG_DP = 4;
 /** The view spans the page's margins, where a loop's end can still be grabbed. */
 export const GUTTER_DP = 16;
 

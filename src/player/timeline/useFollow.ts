@@ -36,9 +36,9 @@ export function useFollow(
 
   // A zoom alone moves nothing here, so a paused pinch keeps the pinched moment.
   useAnimatedReaction(
-    () => (isFollowing && !isPlaying ? positionMs.get() : null),
-    (ms, previous) => {
-      if (ms !== null && ms !== previous) {
+    () => positionMs.get(),
+    ms => {
+      if (isFollowing && !isPlaying) {
         const target = revealingScroll(grid.get(), frame, ms, scrollY.get());
         scrollY.set(withTiming(target, { duration: MOTION_MS }));
       }

@@ -38,7 +38,7 @@ export class PlayerPage {
     private readonly page: Page,
     private readonly touch: Touch,
   ) {
-    const next = page.getByLabel(/^Next: /);
+    const next = page.getByLabel('Next chord', { exact: true }).first();
     this.title = page.getByRole('heading').first();
     this.keyAndTempo = page
       .getByText(/^(\S+ m..or|—) · (≈ \d+ BPM|—)$/)
