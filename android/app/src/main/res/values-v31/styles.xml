@@ -1,0 +1,8 @@
+<resources>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenBackground">@color/paper</item>
+        <item name="android:windowSplashScreenAnimatedIcon">@drawable/mark</item>
+    </style>
+
+</resources>
