@@ -1,0 +1,38 @@
+import { open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
+import type { Database, SqlRow } from '../src/services/database';
+import { throwNativeError } from './nativeError';
+
+/** Android's backup rules name this folder. */
+const FOLDER = 'database';
+
+export function createDatabase(): Database {
+  let connection: NitroSQLiteConnection | undefined;
+
+  function connect(): NitroSQLiteConnection {
+    if (!connection) {
+      connection = open({ name: 'library.sqlite', location: FOLDER });
+      connection.execute('PRAGMA foreign_keys = ON');
+    }
+    return connection;
+  }
+
+  return {
+    async query(sql, params) {
+      const { rows } = await connect()
+        .executeAsync<SqlRow>(sql, params)
+        .catch(throwNativeError);
+      return rows._array;
+    },
+    async batch(statements) {
+      // The library refuses an empty batch, and skips a statement with `params: []`.
+      if (statements.length === 0) {
+        return;
+      }
+      const commands = statements.map(({ sql, params }) => ({
+        query: sql,
+        params: params?.length ? params : undefined,
+      }));
+      await connect().executeBatchAsync(commands).catch(throwNativeError);
+    },
+  };
+}
