@@ -22,7 +22,13 @@ type Target = {
 const TARGETS: Target[] = [
   {
     group: 'tempo',
-    names: ['preferredBpm', 'spreadOctaves', 'doubleWeight', 'halfWeight'],
+    names: [
+      'preferredBpm',
+      'spreadOctaves',
+      'doubleWeight',
+      'halfWeight',
+      'barWeight',
+    ],
     measures: ['tempo'],
   },
   {
@@ -38,6 +44,7 @@ const TARGETS: Target[] = [
       'offBeatCost',
       'offBarCost',
       'rareChordCost',
+      'foreignChordCost',
       'snapMs',
     ],
     measures: ['majmin'],

@@ -1,10 +1,22 @@
 import fc from 'fast-check';
+import { createFixedModel } from '../../../test/standIns/model';
+import { silence } from '../../../test/synth';
 import { seededNoise } from '../../../test/synth/random';
 import { sameChord } from '../../theory/chords';
 import { chordOf } from '../../chart/lookups';
 import { cheapestRuns } from '../charting/viterbi';
 import { writeChart } from '../charting/writeChart';
-import { FRAME_MS, TRACKS, type Hearing, type Tracks } from '../frames';
+import {
+  CLASS_COUNT,
+  FRAME_MS,
+  NO_CHORD,
+  STEPS_PER_FRAME,
+  TRACKS,
+  type Hearing,
+  type Tracks,
+} from '../frames';
+import { listen } from '../listening/listen';
+import { readerOf } from './support';
 
 /** Random rows, each held for a few frames. */
 function randomHearing(
@@ -95,4 +107,15 @@ test('smoothing changes state only where that saves more than it costs', () => {
   expect(
     cheapestRuns(costs, cheapAtChanges, span).map(run => run.start),
   ).toEqual([10, 11, 12, 14]);
+});
+
+test('13 s without chords split a song only if the beat stops too', async () => {
+  const hearing = await listen(createFixedModel(), await readerOf(silence(40)));
+  const [from, to] = [144, 288];
+  for (let cell = CLASS_COUNT * from; cell < CLASS_COUNT * to; cell++) {
+    hearing.chords[cell] = cell % CLASS_COUNT === NO_CHORD ? 0 : 255;
+  }
+  expect(writeChart(hearing).parts).toHaveLength(1);
+  hearing.onset.fill(0, STEPS_PER_FRAME * from, STEPS_PER_FRAME * to);
+  expect(writeChart(hearing).parts).toHaveLength(2);
 });

@@ -4,7 +4,8 @@ import type { Settings } from './settings';
 
 /** No interval is further from the period than this factor. */
 const MOST_STRETCH = 1.2;
-const NEIGHBOURS = 6;
+const NEIGHBOURS = 8;
+const LEAST_CLEAR_SHARE = 0.5;
 const FEWEST_BEATS = 4;
 
 /** The chain of steps with the strongest onsets and the steadiest intervals. */
@@ -65,7 +66,7 @@ function contrastAt(onset: Uint8Array, beat: number, period: number): number {
   return (onset[beat] - sum / (to - from)) / FULL_LEVEL;
 }
 
-/** Unbroken stretches of beats. Where the pulse is unsure there are none. */
+/** Unbroken stretches of beats. Where most neighbours are faint there are none. */
 export function trackBeats(
   onset: Uint8Array,
   period: number,
@@ -73,18 +74,28 @@ export function trackBeats(
 ): number[][] {
   'worklet';
   const beats = chainBeats(onset, period, settings.tightness);
-  const contrasts = beats.map(beat => contrastAt(onset, beat, period));
-  const stretches: number[][] = [[]];
-  beats.forEach((beat, index) => {
-    const near = contrasts.slice(
+  const isClear = beats.map(
+    beat => contrastAt(onset, beat, period) >= settings.leastContrast,
+  );
+  const stretches: number[][] = [];
+  let first = 0;
+  for (let index = 0; index <= beats.length; index++) {
+    const near = isClear.slice(
       Math.max(0, index - NEIGHBOURS),
       index + NEIGHBOURS + 1,
     );
-    if (near.reduce((a, b) => a + b) / near.length >= settings.leastContrast) {
-      stretches[stretches.length - 1].push(beat);
-    } else {
-      stretches.push([]);
+    if (
+      index === beats.length ||
+      near.filter(Boolean).length < LEAST_CLEAR_SHARE * near.length
+    ) {
+      const clear = isClear.slice(first, index);
+      stretches.push(
+        beats
+          .slice(first, index)
+          .slice(clear.indexOf(true), clear.lastIndexOf(true) + 1),
+      );
+      first = index + 1;
     }
-  });
+  }
   return stretches.filter(stretch => stretch.length >= FEWEST_BEATS);
 }

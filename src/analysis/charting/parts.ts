@@ -1,5 +1,8 @@
 /** Splits a recording where the playing stops. */
-import { FRAME_MS, NO_CHORD, type Span } from '../frames';
+import { FRAME_MS, NO_CHORD, type Hearing, type Span } from '../frames';
+import { findKey } from './key';
+import { findRhythm } from './rhythm';
+import type { Settings } from './settings';
 import type { Run } from './viterbi';
 
 const FRAMES_PER_SECOND = 1000 / FRAME_MS;
@@ -8,32 +11,61 @@ const REST_FRAMES = 2 * FRAMES_PER_SECOND;
 /** A shorter burst is someone trying a chord, and does not bridge a stop. */
 const TRIAL_FRAMES = 4 * FRAMES_PER_SECOND;
 /** Under ten seconds, as the last chord rings on into the talk. */
-const STOP_FRAMES = 8 * FRAMES_PER_SECOND;
+const STOP_FRAMES = Math.round(8.3 * FRAMES_PER_SECOND);
 
-function bridge(spans: Span[], gapFrames: number): Span[] {
+function bridge(
+  spans: Span[],
+  belongTogether: (before: Span, after: Span) => boolean,
+): Span[] {
   'worklet';
   const bridged: Span[] = [];
-  spans.forEach(({ start, end }) => {
-    const last = bridged[bridged.length - 1];
-    if (last && start - last.end < gapFrames) {
-      last.end = end;
+  spans.forEach((span, index) => {
+    if (index > 0 && belongTogether(spans[index - 1], span)) {
+      bridged[bridged.length - 1].end = span.end;
     } else {
-      bridged.push({ start, end });
+      bridged.push({ start: span.start, end: span.end });
     }
   });
   return bridged;
 }
 
+/** As in a drum break: one pulse runs through the gap, and the key stays. */
+function playsOn(
+  hearing: Hearing,
+  before: Span,
+  after: Span,
+  settings: Settings,
+): boolean {
+  'worklet';
+  const keyBefore = findKey(hearing, before);
+  const keyAfter = findKey(hearing, after);
+  if (keyBefore.root !== keyAfter.root || keyBefore.mode !== keyAfter.mode) {
+    return false;
+  }
+  const start = Math.max(before.start, before.end - STOP_FRAMES);
+  const end = Math.min(after.end, after.start + STOP_FRAMES);
+  const { tempoBpm, beats } = findRhythm(hearing, { start, end }, settings);
+  const minutes = (end - start) / FRAMES_PER_SECOND / 60;
+  return tempoBpm !== null && beats.length >= tempoBpm * minutes - 2;
+}
+
 /** None without chords, and otherwise at least one. */
-export function findPieces(runs: Run[]): Span[] {
+export function findPieces(
+  hearing: Hearing,
+  runs: Run[],
+  settings: Settings,
+): Span[] {
   'worklet';
   const bursts = bridge(
     runs.filter(run => run.state !== NO_CHORD),
-    REST_FRAMES,
+    (before, after) => after.start - before.end < REST_FRAMES,
   );
-  const playing = bursts.filter(
-    ({ start, end }) => end - start >= TRIAL_FRAMES,
+  const stretches = bridge(
+    bursts.filter(({ start, end }) => end - start >= TRIAL_FRAMES),
+    (before, after) => after.start - before.end < STOP_FRAMES,
   );
-  const pieces = bridge(playing, STOP_FRAMES);
-  return pieces.length > 1 ? pieces : bridge(bursts, Infinity);
+  const pieces = bridge(stretches, (before, after) =>
+    playsOn(hearing, before, after, settings),
+  );
+  return pieces.length > 1 ? pieces : bridge(bursts, () => true);
 }

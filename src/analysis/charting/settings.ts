@@ -9,6 +9,8 @@ export const SETTINGS = {
     offBarCost: 1,
     /** A frame of a chord that the piece hardly uses otherwise. */
     rareChordCost: 0.2,
+    /** A frame of a chord that is foreign to the key. */
+    foreignChordCost: 0.3,
     /** An edge this near a beat moves onto it. */
     snapMs: 100,
   },
@@ -31,12 +33,13 @@ export const SETTINGS = {
     /** The share of a period's score that comes from twice, and goes for half, its length. */
     doubleWeight: 0.3,
     halfWeight: 0.3,
+    barWeight: 1,
   },
   beats: {
     /** The cost of an interval's squared log ratio to the period. */
     tightness: 60,
-    /** Beats whose neighbours stand out less than this from the onsets between them are left out. */
-    leastContrast: 0.05,
+    /** A beat that stands out less than this from the onsets around it is faint. */
+    leastContrast: 0.15,
     barSlipCost: 10,
   },
 };

@@ -76,22 +76,54 @@ function refinePeriod(sums: Float64Array, lag: number): number {
   return period;
 }
 
-/** The length of a beat, or null when no onset repeats. */
+/** How well a track repeats at this period and twice it, and not already at half. */
+function supportFor(
+  sums: Float64Array,
+  period: number,
+  settings: Settings['tempo'],
+): number {
+  'worklet';
+  const support =
+    sums[highestNear(sums, period)] +
+    settings.doubleWeight * sums[highestNear(sums, 2 * period)] -
+    settings.halfWeight * sums[highestNear(sums, period / 2)];
+  return support / (sums[0] || 1);
+}
+
+/** At a quarter of the rate, a bar of four has the lag that its beat had. */
+function quarterRate(track: Uint8Array): Uint8Array {
+  'worklet';
+  const means = new Uint8Array(track.length >> 2);
+  for (let i = 0, step = 0; i < means.length; i++, step += 4) {
+    means[i] =
+      (track[step] + track[step + 1] + track[step + 2] + track[step + 3]) >> 2;
+  }
+  return means;
+}
+
+/**
+ * The length of a beat, or null when no onset repeats. The bar lines help to
+ * choose between a tempo and its double: three or four beats should fill a bar.
+ */
 export function findPeriod(
   onset: Uint8Array,
+  downbeat: Uint8Array,
   settings: Settings['tempo'],
 ): number | null {
   'worklet';
   const sums = autocorrelate(onset);
+  const barSums = autocorrelate(quarterRate(downbeat));
   let best = null;
   let highest = 0;
   for (let lag = SHORTEST_LAG; lag <= LONGEST_LAG; lag++) {
     if (sums[lag] > sums[lag - 1] && sums[lag] >= sums[lag + 1]) {
       const period = interpolatePeak(sums, lag);
+      const asBars = Math.max(
+        supportFor(barSums, period, settings),
+        supportFor(barSums, (3 / 4) * period, settings),
+      );
       const support =
-        sums[lag] +
-        settings.doubleWeight * sums[highestNear(sums, 2 * period)] -
-        settings.halfWeight * sums[highestNear(sums, period / 2)];
+        supportFor(sums, period, settings) + settings.barWeight * asBars;
       const octaves = Math.log2(
         STEPS_PER_MINUTE / period / settings.preferredBpm,
       );

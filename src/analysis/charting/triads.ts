@@ -1,4 +1,5 @@
 /** Smooths the model's 25 classes into runs. */
+import type { Key } from '../../theory/types';
 import {
   CLASS_COUNT,
   COST_PER_NAT,
@@ -15,6 +16,11 @@ import { cheapestRuns, type Run } from './viterbi';
 /** A chord with this share of a piece, or more, is not rare in it. */
 const COMMON_SHARE = 0.1;
 const LONGEST_BEAT_MS = 2000;
+/** Classes with the tonic at C. A minor key has its major dominant too. */
+const AT_HOME = {
+  major: [0, 5, 7, 14, 16, 21],
+  minor: [3, 7, 8, 10, 12, 14, 17, 19],
+};
 
 function classCosts(
   chords: Uint8Array,
@@ -69,11 +75,11 @@ function rarityCosts(
 /** Once more for one piece, favouring its own chords, and changes on its beats and bar lines. */
 export function settleTriads(
   hearing: Hearing,
-  piece: { span: Span; sketch: Run[]; beats: Beat[] },
+  piece: { span: Span; sketch: Run[]; beats: Beat[]; key: Key },
   settings: Settings['chords'],
 ): Run[] {
   'worklet';
-  const { span, sketch, beats } = piece;
+  const { span, sketch, beats, key } = piece;
   const switchCosts = switchCostsOf(hearing.change, span, settings);
   for (let i = 0; i + 1 < beats.length; i++) {
     if (beats[i + 1].ms - beats[i].ms <= LONGEST_BEAT_MS) {
@@ -85,9 +91,15 @@ export function settleTriads(
       }
     }
   }
-  const rarity = rarityCosts(sketch, span, settings.rareChordCost);
+  const extra = rarityCosts(sketch, span, settings.rareChordCost).map(
+    (cost, state) => {
+      const inC = state - (state % 12) + ((state + 12 - key.root) % 12);
+      const isForeign = state !== NO_CHORD && !AT_HOME[key.mode].includes(inC);
+      return isForeign ? cost + settings.foreignChordCost : cost;
+    },
+  );
   return cheapestRuns(
-    classCosts(hearing.chords, span, rarity),
+    classCosts(hearing.chords, span, extra),
     switchCosts,
     span,
   );

@@ -20,7 +20,7 @@ type Piece = Rhythm & { played: Span; key: Key; runs: ChordRun[] };
 function chartPieces(hearing: Hearing, settings: Settings): Piece[] {
   'worklet';
   const sketch = sketchTriads(hearing, settings.chords);
-  return findPieces(sketch).map((played, index, all) => {
+  return findPieces(hearing, sketch, settings).map((played, index, all) => {
     // Each piece takes half of the stops around it, so together they cover the audio.
     const span = {
       start: index === 0 ? 0 : (all[index - 1].end + played.start) >> 1,
@@ -30,10 +30,10 @@ function chartPieces(hearing: Hearing, settings: Settings): Piece[] {
           : (played.end + all[index + 1].start) >> 1,
     };
     const key = findKey(hearing, played);
-    const { tempoBpm, beats } = findRhythm(hearing, span, settings);
+    const { tempoBpm, beats } = findRhythm(hearing, played, settings);
     const runs = settleTriads(
       hearing,
-      { span, sketch, beats },
+      { span, sketch, beats, key },
       settings.chords,
     ).flatMap(triad =>
       triad.state === NO_CHORD

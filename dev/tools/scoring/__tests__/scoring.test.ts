@@ -20,13 +20,11 @@ function clip(chart: Partial<Chart>, labels: Partial<Labels>): Scored {
 
 /** A second each. */
 function labelled(text: string): Label[] {
-  return text
-    .split(' ')
-    .map((label, i) => ({
-      startMs: 1000 * i,
-      endMs: 1000 * (i + 1),
-      harmony: parseHarte(label),
-    }));
+  return text.split(' ').map((label, i) => ({
+    startMs: 1000 * i,
+    endMs: 1000 * (i + 1),
+    harmony: parseHarte(label),
+  }));
 }
 
 function found(
