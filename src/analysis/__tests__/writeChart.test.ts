@@ -88,25 +88,22 @@ test('whatever the model says, the chart keeps its rules', () => {
 });
 
 test('smoothing changes state only where that saves more than it costs', () => {
-  const costs = Float32Array.from(
-    [
-      [0, 2],
-      [2, 0],
-      [0, 2],
-      [0, 2],
-      [2, 0],
-      [2, 0],
-    ].flat(),
-  );
-  const span = { start: 10, end: 16 };
-  expect(cheapestRuns(costs, new Float32Array(6).fill(3), span)).toEqual([
-    { start: 10, end: 14, state: 0 },
-    { start: 14, end: 16, state: 1 },
-  ]);
-  const cheapAtChanges = Float32Array.of(9, 0.5, 0.5, 9, 0.5, 9);
-  expect(
-    cheapestRuns(costs, cheapAtChanges, span).map(run => run.start),
-  ).toEqual([10, 11, 12, 14]);
+  function path(switches: number[], states = [0, 0]): string {
+    // On their own, the frames favour 0 1 0 0 1 1.
+    const frames = Uint8Array.of(0, 1, 1, 0, 0, 1, 0, 1, 1, 0, 1, 0);
+    const costs = {
+      frames,
+      frameUnit: 2,
+      states,
+      switches: new Float32Array(switches),
+    };
+    return cheapestRuns(costs, { start: 10, end: 16 })
+      .map(run => String(run.state).repeat(run.end - run.start))
+      .join('');
+  }
+  expect(path([3, 3, 3, 3, 3, 3])).toBe('000011');
+  expect(path([9, 0.5, 0.5, 9, 0.5, 9])).toBe('010011');
+  expect(path([3, 3, 3, 3, 3, 3], [0, 1])).toBe('000000');
 });
 
 test('13 s without chords split a song only if the beat stops too', async () => {

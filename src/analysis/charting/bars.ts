@@ -45,12 +45,13 @@ function countIn(
     costs[meter * index + (index % meter)] = -accent;
   });
   const runs = cheapestRuns(
-    costs,
-    new Float32Array(accents.length).fill(slipCost),
     {
-      start: 0,
-      end: accents.length,
+      frames: costs,
+      frameUnit: 1,
+      states: new Array(meter).fill(0),
+      switches: new Float32Array(accents.length).fill(slipCost),
     },
+    { start: 0, end: accents.length },
   );
   const places: number[] = [];
   let evidence = -slipCost * (runs.length - 1);

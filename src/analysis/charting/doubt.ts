@@ -9,7 +9,7 @@ import {
   type Hearing,
   type Span,
 } from '../frames';
-import { meanByPitchClass } from './levels';
+import { columnMeans, meanChromaOf } from './tracks';
 import { weighQualities, type ChordRun } from './qualities';
 import type { Settings } from './settings';
 
@@ -19,24 +19,6 @@ const PROBABILITY_OF_COST = Array.from({ length: 256 }, (_, cost) =>
 );
 
 type Candidate = { chord: Chord; probability: number };
-
-function meanProbabilities(chords: Uint8Array, span: Span): number[] {
-  'worklet';
-  const means: number[] = [];
-  const end = CLASS_COUNT * span.end;
-  for (let state = 0; state < CLASS_COUNT; state++) {
-    let sum = 0;
-    for (
-      let cell = CLASS_COUNT * span.start + state;
-      cell < end;
-      cell += CLASS_COUNT
-    ) {
-      sum += PROBABILITY_OF_COST[chords[cell]];
-    }
-    means.push(sum / (span.end - span.start));
-  }
-  return means;
-}
 
 function likeliestClasses(probabilities: number[], count: number): number[] {
   'worklet';
@@ -57,8 +39,13 @@ export function weighDoubt(
   settings: Settings,
 ): Pick<Segment, 'confidence' | 'alternatives'> {
   'worklet';
-  const classes = meanProbabilities(hearing.chords, run);
-  const chroma = meanByPitchClass(hearing.chroma, run);
+  const classes = columnMeans(
+    hearing.chords,
+    CLASS_COUNT,
+    PROBABILITY_OF_COST,
+    run,
+  );
+  const chroma = meanChromaOf(hearing.chroma, run);
   const others: Candidate[] = [];
   let confidence = run.chord ? 0 : classes[NO_CHORD];
   likeliestClasses(classes, ALTERNATIVE_COUNT + 1).forEach(triadClass => {

@@ -1,6 +1,6 @@
 import type { Key, Mode } from '../../theory/types';
 import type { Hearing, Span } from '../frames';
-import { meanByPitchClass } from './levels';
+import { meanChromaOf } from './tracks';
 
 /** From the tonic up. The model's key chroma is trained to match them. */
 const PROFILES: { mode: Mode; weights: number[] }[] = [
@@ -20,7 +20,7 @@ function standardise(values: number[]): number[] {
 /** The key whose profile correlates best with the average chroma. */
 export function findKey(hearing: Hearing, span: Span): Key {
   'worklet';
-  const chroma = standardise(meanByPitchClass(hearing.keyChroma, span));
+  const chroma = standardise(meanChromaOf(hearing.keyChroma, span));
   let best: Key = { root: 0, mode: 'major' };
   let highest = -Infinity;
   PROFILES.forEach(({ mode, weights }) => {

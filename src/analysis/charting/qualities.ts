@@ -9,7 +9,7 @@ import {
   type Quality,
 } from '../../theory/types';
 import { FULL_LEVEL, type Hearing, type Span } from '../frames';
-import { COST_OF_LEVEL, switchCostsOf } from './levels';
+import { COST_OF_LEVEL, switchCostsOf } from './tracks';
 import type { Settings } from './settings';
 import { cheapestRuns, type Run } from './viterbi';
 
@@ -31,56 +31,52 @@ const TONE_COST = COST_OF_LEVEL.map(
 );
 
 export type ChordRun = Span & { chord: Chord | null };
-type Template = { quality: Quality; tones: number[]; cost: number };
+/** Its cost a frame is the setting that `prior` names. */
+type Template = {
+  quality: Quality;
+  tones: number[];
+  prior?: keyof Settings['qualities'];
+};
 
-function templatesFor(
-  triadClass: number,
-  settings: Settings['qualities'],
-): Template[] {
-  'worklet';
-  const template = (quality: Quality, cost: number): Template => ({
-    quality,
-    tones: TONES[quality],
-    cost,
-  });
-  const withThird =
-    triadClass < 12
-      ? [
-          template('maj', 0),
-          template('7', settings.seventhCost),
-          template('maj7', settings.majorSeventhCost),
-          template('aug', settings.alteredFifthCost),
-        ]
-      : [
-          template('min', 0),
-          template('m7', settings.minorSeventhCost),
-          template('dim', settings.alteredFifthCost),
-        ];
-  return withThird.concat(
-    template('sus2', settings.suspendedCost),
-    template('sus4', settings.suspendedCost),
-  );
+function template(quality: Quality, prior?: Template['prior']): Template {
+  return { quality, tones: semitonesOf(quality), prior };
 }
+const SUSPENDED = [
+  template('sus2', 'suspendedCost'),
+  template('sus4', 'suspendedCost'),
+];
+const UNDER_MAJOR = [
+  template('maj'),
+  template('7', 'seventhCost'),
+  template('maj7', 'majorSeventhCost'),
+  template('aug', 'alteredFifthCost'),
+  ...SUSPENDED,
+];
+const UNDER_MINOR = [
+  template('min'),
+  template('m7', 'minorSeventhCost'),
+  template('dim', 'alteredFifthCost'),
+  ...SUSPENDED,
+];
 
-/** A row a frame and a column a template. */
-function templateCosts(
+/** A row for each frame and a column for each set of tones above `root`. */
+function toneCosts(
   track: Uint8Array,
   costOfLevel: number[],
-  templates: Omit<Template, 'quality'>[],
+  toneSets: number[][],
   root: number,
   span: Span,
 ): Float32Array {
   'worklet';
-  const width = templates.length;
+  const width = toneSets.length;
   const count = width * (span.end - span.start);
   const costs = new Float32Array(count);
   for (let column = 0; column < width; column++) {
-    const { tones, cost } = templates[column];
-    const share = cost / tones.length;
+    const tones = toneSets[column];
     for (let tone = 0; tone < tones.length; tone++) {
       let source = 12 * span.start + ((root + tones[tone]) % 12);
       for (let cell = column; cell < count; cell += width, source += 12) {
-        costs[cell] += share + costOfLevel[track[source]];
+        costs[cell] += costOfLevel[track[source]];
       }
     }
   }
@@ -96,26 +92,38 @@ export function qualify(
 ): ChordRun[] {
   'worklet';
   const root = triad.state % 12;
-  const templates = templatesFor(triad.state, settings).concat({
+  const templates = (triad.state < 12 ? UNDER_MAJOR : UNDER_MINOR).concat({
     quality: KEY_THIRDS[key.mode][(root + 12 - key.root) % 12],
     tones: POWER_CHORD_TONES,
-    cost: settings.powerChordCost,
+    prior: 'powerChordCost',
   });
-  return cheapestRuns(
-    templateCosts(hearing.chroma, TONE_COST, templates, root, triad),
-    switchCostsOf(hearing.change, triad, settings),
-    triad,
-  ).flatMap(run => {
+  const qualityCosts = {
+    frames: toneCosts(
+      hearing.chroma,
+      TONE_COST,
+      templates.map(({ tones }) => tones),
+      root,
+      triad,
+    ),
+    frameUnit: 1,
+    states: templates.map(({ prior }) => (prior ? settings[prior] : 0)),
+    switches: switchCostsOf(hearing.change, triad, settings),
+  };
+  return cheapestRuns(qualityCosts, triad).flatMap(run => {
     const { quality, tones } = templates[run.state];
-    const basses = tones.map(tone => ({
-      tones: [tone],
-      cost: tone === 0 ? 0 : settings.inversionCost,
-    }));
-    return cheapestRuns(
-      templateCosts(hearing.bass, COST_OF_LEVEL, basses, root, run),
-      switchCostsOf(hearing.change, run, settings),
-      run,
-    ).map(({ start, end, state }) => ({
+    const bassCosts = {
+      frames: toneCosts(
+        hearing.bass,
+        COST_OF_LEVEL,
+        tones.map(tone => [tone]),
+        root,
+        run,
+      ),
+      frameUnit: 1,
+      states: tones.map(tone => (tone === 0 ? 0 : settings.inversionCost)),
+      switches: switchCostsOf(hearing.change, run, settings),
+    };
+    return cheapestRuns(bassCosts, run).map(({ start, end, state }) => ({
       start,
       end,
       chord: {
@@ -134,9 +142,9 @@ export function weighQualities(
   settings: Settings['qualities'],
 ): { quality: Quality; probability: number }[] {
   'worklet';
-  const templates = templatesFor(triadClass, settings);
-  const weights = templates.map(({ tones, cost }) => {
-    let total = cost;
+  const templates = triadClass < 12 ? UNDER_MAJOR : UNDER_MINOR;
+  const weights = templates.map(({ tones, prior }) => {
+    let total = prior ? settings[prior] : 0;
     for (let i = 0; i < tones.length; i++) {
       total +=
         TONE_COST[

@@ -1,5 +1,6 @@
 /** Turns runs of frames into gapless segments in milliseconds. */
 import { MIN_SEGMENT_MS } from '../../chart/limits';
+import { lengthOf } from '../../chart/lookups';
 import type { Segment } from '../../chart/types';
 import { lastIndexAtMost } from '../../common/numbers';
 import { sameChord } from '../../theory/chords';
@@ -37,7 +38,6 @@ export function createEdgeClock(
 /** Joins equal neighbours, and gives a block that is too short to the one before, or the first to the next. */
 function joinBlocks(blocks: Block[]): Block[] {
   'worklet';
-  const lengthOf = (block: Block): number => block.endMs - block.startMs;
   const joined = [blocks[0]];
   for (let i = 1; i < blocks.length; i++) {
     const block = blocks[i];

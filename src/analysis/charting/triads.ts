@@ -9,7 +9,7 @@ import {
   type Span,
 } from '../frames';
 import type { Beat } from './bars';
-import { switchCostsOf } from './levels';
+import { switchCostsOf } from './tracks';
 import type { Settings } from './settings';
 import { cheapestRuns, type Run } from './viterbi';
 
@@ -22,22 +22,21 @@ const AT_HOME = {
   minor: [3, 7, 8, 10, 12, 14, 17, 19],
 };
 
-function classCosts(
-  chords: Uint8Array,
+function smooth(
+  hearing: Hearing,
   span: Span,
-  extra: number[],
-): Float32Array {
+  states: number[],
+  switches: Float32Array,
+): Run[] {
   'worklet';
-  const count = CLASS_COUNT * (span.end - span.start);
-  const offset = CLASS_COUNT * span.start;
-  const costs = new Float32Array(count);
-  for (let state = 0; state < CLASS_COUNT; state++) {
-    const added = extra[state];
-    for (let cell = state; cell < count; cell += CLASS_COUNT) {
-      costs[cell] = chords[offset + cell] / COST_PER_NAT + added;
-    }
-  }
-  return costs;
+  const frames = hearing.chords.subarray(
+    CLASS_COUNT * span.start,
+    CLASS_COUNT * span.end,
+  );
+  return cheapestRuns(
+    { frames, frameUnit: 1 / COST_PER_NAT, states, switches },
+    span,
+  );
 }
 
 /** From the sound alone, before anything is known about the piece. */
@@ -47,10 +46,11 @@ export function sketchTriads(
 ): Run[] {
   'worklet';
   const span = { start: 0, end: hearing.change.length };
-  return cheapestRuns(
-    classCosts(hearing.chords, span, new Array(CLASS_COUNT).fill(0)),
-    switchCostsOf(hearing.change, span, settings),
+  return smooth(
+    hearing,
     span,
+    new Array(CLASS_COUNT).fill(0),
+    switchCostsOf(hearing.change, span, settings),
   );
 }
 
@@ -98,9 +98,5 @@ export function settleTriads(
       return isForeign ? cost + settings.foreignChordCost : cost;
     },
   );
-  return cheapestRuns(
-    classCosts(hearing.chords, span, extra),
-    switchCosts,
-    span,
-  );
+  return smooth(hearing, span, extra, switchCosts);
 }

@@ -1,4 +1,4 @@
-/** Reading the tracks whose bytes are levels. */
+/** Reading the bytes of a track. */
 import { FULL_LEVEL, type Span } from '../frames';
 
 /** −ln(probability) by level. No level is taken as certain. */
@@ -7,19 +7,32 @@ export const COST_OF_LEVEL: number[] = Array.from(
   (_, level) => -Math.log((level + 0.5) / (FULL_LEVEL + 1)),
 );
 
-/** Each of a track's twelve pitch classes, averaged over a span, from 0 to 1. */
-export function meanByPitchClass(track: Uint8Array, span: Span): number[] {
+const VALUE_OF_LEVEL = COST_OF_LEVEL.map((_, level) => level / FULL_LEVEL);
+
+/** Each column of a track averaged over a span, with `valueOf` giving each byte's meaning. */
+export function columnMeans(
+  track: Uint8Array,
+  width: number,
+  valueOf: number[],
+  span: Span,
+): number[] {
   'worklet';
   const means: number[] = [];
-  const end = 12 * span.end;
-  for (let note = 0; note < 12; note++) {
+  const end = width * span.end;
+  for (let column = 0; column < width; column++) {
     let sum = 0;
-    for (let cell = 12 * span.start + note; cell < end; cell += 12) {
-      sum += track[cell];
+    for (let cell = width * span.start + column; cell < end; cell += width) {
+      sum += valueOf[track[cell]];
     }
-    means.push(sum / FULL_LEVEL / (span.end - span.start));
+    means.push(sum / (span.end - span.start));
   }
   return means;
+}
+
+/** From C, and from 0 to 1. */
+export function meanChromaOf(track: Uint8Array, span: Span): number[] {
+  'worklet';
+  return columnMeans(track, 12, VALUE_OF_LEVEL, span);
 }
 
 /** What a change before each frame costs: less where the model heard one. */
