@@ -8,7 +8,7 @@ import { Touchable } from '../ui/Touchable';
 
 const MAX_FONT_SCALE = 1.2;
 
-export type Choice = {
+type Choice = {
   text: string;
   spoken?: string;
   /** Left out for a choice that acts and is gone. */

@@ -10,7 +10,7 @@ const MIN_OPEN_PERCENT = 80;
 const MIN_GAIN_PERCENT = 20;
 const MAX_NAMED_SHAPES = 5;
 
-export type CapoAdvice = {
+type CapoAdvice = {
   capo: number;
   /** The shapes held longest with that capo, in the song's order. */
   shapeNames: string[];

@@ -30,7 +30,7 @@ const BASE_FRET_X = 9.5;
 const DIGIT_WIDTH_EM = 0.6;
 const DIGIT_HEIGHT_EM = 0.7;
 
-export type FretboardLook = {
+type FretboardLook = {
   leftHanded: boolean;
   colors: Colors;
   mono: SkTypeface;

@@ -16,7 +16,7 @@ const SCALES: Record<Mode, number[]> = {
 const TRIADS: Quality[] = ['maj', 'min', 'dim'];
 
 /** `step` counts from 0 at the tonic; `alteration` is in semitones. */
-export type Degree = { step: number; alteration: -1 | 0 | 1 };
+type Degree = { step: number; alteration: -1 | 0 | 1 };
 
 /**
  * An outside root is the degree above, flattened. It is the degree below,

@@ -7,7 +7,7 @@ import {
   openSheet,
   openSong,
   openTab,
-  restartAndReopen,
+  restartOnceSaved,
   SONG_NAME,
 } from './support/sheets';
 import { expect, test } from './support/test';
@@ -61,7 +61,7 @@ test('a chord corrected under a capo, with all like it, is kept at recorded pitc
   await expect(openSheet(page)).toContainText('Play Am7, with G in the bass.');
   await player.closeSheet();
 
-  await restartAndReopen(page);
+  await restartOnceSaved(page);
   await player.setCapo(0);
   await expectTimeline(
     player,
@@ -100,7 +100,7 @@ test('a block is split, an edge moved and a block merged, and they stay so', asy
   await player.button('Merge into next').tap();
   await player.closeSheet();
 
-  await restartAndReopen(page);
+  await restartOnceSaved(page);
   await expectTimeline(player, 'G major, C major, C major, E minor, G major');
   await player.holdChord('C', 1);
   await openTab(page, 'Correct');
@@ -133,7 +133,7 @@ test('the relative key is one tap, and the tempo halves and doubles', async ({
   ]);
   await player.closeSheet();
 
-  await restartAndReopen(page);
+  await restartOnceSaved(page);
   await expect(player.keyAndTempo).toHaveText('E minor · ≈ 50 BPM');
   await player.tapChord('C');
   await expect(player.numeral).toHaveText('VI');

@@ -3,7 +3,7 @@ import {
   facesOfTempos,
   openSheet,
   openSong,
-  restartAndReopen,
+  restartOnceSaved,
 } from './support/sheets';
 import { expect, test } from './support/test';
 
@@ -30,7 +30,7 @@ test('the parts of a rehearsal are named and jumped between, each with its own k
   await player.button('Save').tap();
   await player.closeSheet();
 
-  await restartAndReopen(page);
+  await restartOnceSaved(page);
   await player.openMenu('Parts');
   await openSheet(page).getByText('Slow one').tap();
   await expect(player.keyAndTempo).toHaveText('F major · ≈ 96 BPM');

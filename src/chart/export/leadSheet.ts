@@ -4,7 +4,7 @@ import { median } from '../../common/median';
 import { displayChord } from '../../theory/display';
 import { fingeredKey, transposeKey } from '../../theory/shift';
 import { withPlainAccidentals } from '../../theory/spelling';
-import type { Key, Shift } from '../../theory/types';
+import type { Chord, Key, Shift } from '../../theory/types';
 import { keyOf, partReach, rehearsalPartName } from '../lookups';
 import type { Chart } from '../types';
 import { chartAsShown, type ChartView } from '../view';
@@ -58,15 +58,20 @@ function pieceOf(chart: Chart, index: number, shift: Shift): Piece {
   const part = chart.parts[index] ?? chart;
   const key = keyOf(part);
   const name = rehearsalPartName(chart, index);
+  const nameOf = (chord: Chord | null): string =>
+    chord ? withPlainAccidentals(displayChord(chord, key, shift).name) : REST;
   const passages = passagesIn(chart, partReach(chart, index));
   const barLengths = passages
     .flatMap(({ time, cells }) => (time === 'bars' ? cells : []))
     .map(({ chords }) => chords.length);
+  const beatsPerBar = median(barLengths);
   const lines = passages.flatMap(({ time, cells }) =>
     inLines(cells).map(line => ({
       time,
       startMs: line[0].startMs,
-      cells: line.map(cell => symbolsOf(cell, key, shift)),
+      cells: line.map(cell =>
+        symbolsOf(cell.chords.map(nameOf), beatsPerBar ?? 0),
+      ),
       times: 1,
     })),
   );
@@ -75,7 +80,7 @@ function pieceOf(chart: Chart, index: number, shift: Shift): Piece {
     key: fingeredKey(key, shift),
     soundingKey: transposeKey(key, shift.transpose),
     tempoBpm: part.tempoBpm && Math.round(part.tempoBpm),
-    beatsPerBar: median(barLengths),
+    beatsPerBar,
     lines: withRepeatsCounted(lines),
   };
 }
@@ -91,17 +96,15 @@ function inLines(cells: Cell[]): Cell[][] {
     : chunk(cells, CELLS_PER_LINE);
 }
 
-/** Chords that share a bar equally are just listed; otherwise a dot marks each held beat. */
-function symbolsOf({ chords }: Cell, key: Key | null, shift: Shift): string[] {
-  const beats = chords
-    .map(chord =>
-      chord ? withPlainAccidentals(displayChord(chord, key, shift).name) : REST,
-    )
-    .map((name, beat, names) => (name === names[beat - 1] ? HOLD : name));
+/** Chords that share a whole bar equally are just listed; otherwise a dot marks each held beat. */
+function symbolsOf(names: string[], beatsPerBar: number): string[] {
+  const beats = names.map((name, beat) =>
+    name === names[beat - 1] ? HOLD : name,
+  );
   const changes = beats.filter(symbol => symbol !== HOLD);
   const share = beats.length / changes.length;
   const isEqual = changes.every((name, index) => beats[index * share] === name);
-  return isEqual ? changes : beats;
+  return isEqual && beats.length > beatsPerBar / 2 ? changes : beats;
 }
 
 function withRepeatsCounted(lines: Line[]): Line[] {

@@ -1,6 +1,6 @@
 /** Reads a span of a chart as a musician would write it down: in bars where it can. */
 import type { Chord } from '../../theory/types';
-import { beatRuns, type Beat } from '../beats';
+import { beatRuns, beatsPerBar, type Beat } from '../beats';
 import {
   chordOf,
   lengthOf,
@@ -48,6 +48,7 @@ export function passagesIn(chart: Chart, span: Span): Passage[] {
     .filter(({ cells }) => cells.length > 0);
 }
 
+/** A beat or two at either end of the pulse would read as a whole bar, so is left out. */
 function barsOf(run: Beat[]): Beat[][] {
   const bars: Beat[][] = [];
   let previousPlace = 0;
@@ -59,7 +60,11 @@ function barsOf(run: Beat[]): Beat[][] {
     }
     previousPlace = beat.place;
   }
-  return bars;
+  const halfBar = beatsPerBar(run) / 2;
+  return bars.filter(
+    (bar, index) =>
+      bar.length > halfBar || (index > 0 && index < bars.length - 1),
+  );
 }
 
 /** Just before the offbeat, so that a pushed chord is written on the beat it leads to. */

@@ -102,6 +102,17 @@ Time: 3/4
     expect(music(late)).toEqual(['0:00   Am', '0:04 | C  | F | G | C |']);
   });
 
+  test('counts out a short bar, and makes no bar of a stray first or last beat', () => {
+    const song = chart('G:2.5 C:1 D Em G:2.5', { key: 'G', bpm: 120 });
+    const beatPlaces = [...'4|1234|12|1234|1234|1234|1'.replace(/\|/g, '')].map(
+      Number,
+    );
+    expect(music({ ...song, beatPlaces })).toEqual([
+      '0:00 | G | C . | D | Em |',
+      '0:07 | G |',
+    ]);
+  });
+
   test('puts early and late changes on their beat, and a pickup on its own line', () => {
     expect(
       music(chart('N:1.5 G:0.3 C:2.3 F:1.7 G:2.2 C', { bpm: 120 })),

@@ -22,6 +22,14 @@ export async function restartAndReopen(page: Page): Promise<void> {
   await songRow(page, SONG_NAME).tap();
 }
 
+/** Reopens the song first, since that read waits for any save on its way. */
+export async function restartOnceSaved(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await songRow(page, SONG_NAME).tap();
+  await page.getByRole('button', { name: 'Play', exact: true }).waitFor();
+  await restartAndReopen(page);
+}
+
 /** The topmost one. */
 export function openSheet(page: Page): Locator {
   return page.getByRole('dialog').last();
