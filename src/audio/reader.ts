@@ -4,7 +4,7 @@ import {
   type AudioDecoder,
 } from '../services/decoder';
 import type { AudioIndex } from './audioIndex';
-import { cutSlice } from './containers/cutSlice';
+import { cutSlice, maxSliceFrames } from './containers/cutSlice';
 import { openSource, type ReadableFiles } from './containers/source';
 import type { Range } from './containers/types';
 import {
@@ -13,8 +13,6 @@ import {
   DamagedAudioError,
 } from './errors';
 
-/** Bounds the memory of one decode whatever is asked for: 36 s at 44.1 kHz. */
-const MAX_SLICE_FRAMES = 1_600_000;
 /** Both in frames at the lower of the two rates. */
 const RESAMPLER_MARGIN_FRAMES = 128;
 const RESAMPLER_LOSS_FRAMES = 32;
@@ -113,7 +111,7 @@ export function createAudioReader(
         frameCountAt(index, sampleRate),
       );
       const step = Math.floor(
-        (MAX_SLICE_FRAMES * sampleRate) / index.sampleRate,
+        (maxSliceFrames(index) * sampleRate) / index.sampleRate,
       );
       for (let start = Math.max(0, startFrame); start < last; start += step) {
         const end = Math.min(start + step, last);

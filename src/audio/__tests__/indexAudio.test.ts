@@ -4,6 +4,7 @@ import { loadFixture } from '../../../test/fixtures/load';
 import { after, indexOf, overwritten } from '../../../test/fixtures/open';
 import { audioIndexSchema } from '../audioIndex';
 import { ascii, joinBytes } from '../containers/bytes';
+import { wavHeader } from '../containers/wavHeader';
 
 const UNREADABLE = "This file couldn't be read.";
 const PROTECTED = "This file is copy-protected, so it can't be opened.";
@@ -72,6 +73,14 @@ test.each([
 const aac = loadFixture('aac.m4a');
 
 test.each([
+  [
+    'a WAV with only tags',
+    joinBytes([
+      wavHeader({ encoding: 'u8', channels: 1, sampleRate: 8000 }, 0),
+      ascii('LIST\x04\0\0\0INFO'),
+    ]),
+    UNREADABLE,
+  ],
   ['an empty file', new Uint8Array(0), UNREADABLE],
   ['text', joinBytes([ascii('G C D Em\n'.repeat(500))]), UNREADABLE],
   ['erased flash memory', new Uint8Array(300_000).fill(0xff), UNREADABLE],

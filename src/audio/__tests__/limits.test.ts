@@ -1,3 +1,7 @@
+import {
+  encoderTagFor,
+  LAME_DELAY_FRAMES,
+} from '../../../test/fixtures/encoderTag';
 import { loadFixture } from '../../../test/fixtures/load';
 import { after, overwritten } from '../../../test/fixtures/open';
 import { aiffHeader } from '../containers/aiffHeader';
@@ -81,16 +85,10 @@ function aiff(ms: number): LongFile {
 
 function mp3(ms: number): LongFile {
   const packet = overwritten(new Uint8Array(192), 0, [0xff, 0xfb, 0x54, 0]);
-  const frames = 576 + ms * FRAMES_PER_MS;
+  const frames = LAME_DELAY_FRAMES + ms * FRAMES_PER_MS;
   const count = Math.ceil(frames / 1152) + 1;
-  const tag = joinBytes([
-    ascii('Info'),
-    bigEndian(1, 4),
-    bigEndian(count, 4),
-    ascii('LAME'.padEnd(21)),
-    bigEndian((576 << 12) + count * 1152 - frames, 3),
-  ]);
-  return longFile(overwritten(packet, 36, tag), packet, count);
+  const tag = encoderTagFor(packet, count, count * 1152 - frames);
+  return longFile(tag, packet, count);
 }
 
 function m4a(ms: number): LongFile {

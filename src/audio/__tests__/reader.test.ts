@@ -71,13 +71,13 @@ test('gives exactly the frames asked for, with zeros outside the audio', async (
 });
 
 test('decodes a long read in bounded slices', async () => {
-  const song = sweepWav(9, 192_000);
+  const song = sweepWav(11, 192_000);
   const decode = jest.fn(pcmDecoder.decode);
   const channels = await (
     await readerOf(song, { decode })
-  ).read(0, 9 * 8000, 8000);
+  ).read(0, 11 * 8000, 8000);
   expect(decode).toHaveBeenCalledTimes(2);
-  expect(difference(channels, sweep(9, 8000, 1)).peak).toBeLessThan(0.0001);
+  expect(difference(channels, sweep(11, 8000, 1)).peak).toBeLessThan(0.0001);
 });
 
 test('overlapping reads do not disturb each other', async () => {

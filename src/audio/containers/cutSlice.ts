@@ -1,6 +1,7 @@
 import type { AudioIndex, Mp4Layout } from '../audioIndex';
 import { sliceMp3 } from './mp3/sliceMp3';
 import { sliceMp4 } from './mp4/sliceMp4';
+import { bytesPerFrame } from './pcm/encodings';
 import { slicePcm } from './pcm/slicePcm';
 import type { ByteSource } from './source';
 import type { Range, Slice } from './types';
@@ -11,6 +12,17 @@ const AAC_LEAD_PACKETS = 2;
 /** Its high band and stereo are missing until their headers come round again. */
 const HE_AAC_LEAD_PACKETS = 24;
 const MAX_PLAIN_AAC_FRAMES = 1024;
+
+/** These bound one slice's memory, and keep cutting it under a screen frame. */
+const MAX_SLICE_FRAMES = 1_600_000;
+const MAX_PCM_SLICE_BYTES = 4_000_000;
+
+export function maxSliceFrames(index: AudioIndex): number {
+  const { layout } = index;
+  return layout.kind === 'pcm'
+    ? MAX_PCM_SLICE_BYTES / bytesPerFrame({ ...index, ...layout })
+    : MAX_SLICE_FRAMES;
+}
 
 /**
  * A slice in which `frames` decode as they would in the whole file. Frames count

@@ -63,6 +63,13 @@ test.each([
     joinBytes([id3(junk), id3(junk), new Uint8Array(999), plain]),
   ],
   ['junk at the start', joinBytes([...Array(7).fill(junk), plain])],
+  [
+    'a WAV header',
+    joinBytes([
+      overwritten(loadFixture('s16-streamed.wav'), 20, [0x55]).subarray(0, 44),
+      plain,
+    ]),
+  ],
   ['an ID3v1 tag', joinBytes([plain, ascii('TAG'.padEnd(128))])],
   [
     'an APE tag with a cover',

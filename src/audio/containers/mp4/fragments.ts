@@ -10,7 +10,6 @@ import {
   findBox,
   readBody,
   readFieldAfterDates,
-  requireBox,
 } from './boxes';
 import type { Packets } from './types';
 
@@ -115,10 +114,10 @@ async function readRuns(
     box => box.type === 'traf',
   );
   for (const track of tracks) {
-    const header = await readBody(
-      source,
-      await requireBox(source, track, 'tfhd'),
-    );
+    const children = await childrenOf(source, track);
+    const headerBox = children.find(box => box.type === 'tfhd');
+    assertReadable(headerBox);
+    const header = await readBody(source, headerBox);
     if (uintBE(header, 4, 4) !== fragments.trackId) {
       continue;
     }
@@ -132,9 +131,7 @@ async function readRuns(
     const defaultSize =
       flags & size ? uintBE(header, sizeAt, 4) : fragments.defaultSize;
 
-    const boxes = (await childrenOf(source, track)).filter(
-      box => box.type === 'trun',
-    );
+    const boxes = children.filter(box => box.type === 'trun');
     for (const box of boxes) {
       const run = parseRun(await readBody(source, box), box, baseOffset);
       const dataOffset =

@@ -1,4 +1,5 @@
 /** The chunk list that WAV and AIFF share, apart from its byte order. */
+import { assertReadable } from '../../errors';
 import { textAt, type uintBE } from '../bytes';
 import type { ByteSource } from '../source';
 import type { ParsedAudio } from '../types';
@@ -7,6 +8,7 @@ import { bytesPerFrame, type PcmFormat } from './encodings';
 const FORM_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
 const MAX_CHUNKS = 256;
+const TAG_CHUNK = /^(LIST|ID3 )/i;
 
 /** `size` is as declared, which may be false. */
 export type Chunk = { offset: number; size: number };
@@ -44,11 +46,15 @@ export async function findChunks(
  * A writer that was killed, or that wrote to a pipe, leaves a size of zero or a
  * huge one. Either way the samples run to the end of the file.
  */
-export function describeSamples(
+export async function describeSamples(
   source: ByteSource,
   format: PcmFormat,
   samples: Chunk,
-): Omit<ParsedAudio, 'format'> {
+): Promise<Omit<ParsedAudio, 'format'>> {
+  const isEmpty =
+    samples.size === 0 &&
+    TAG_CHUNK.test(textAt(await source.read(samples.offset, 4), 0));
+  assertReadable(!isEmpty);
   const present = source.size - samples.offset;
   const size = samples.size > 0 ? Math.min(samples.size, present) : present;
   return {

@@ -45,7 +45,7 @@ export async function parseAiff(source: ByteSource): Promise<ParsedAudio> {
   };
   const skipped =
     SOUND_HEADER_BYTES + uintBE(await source.read(sound.offset, 4), 0, 4);
-  const audio = describeSamples(source, format, {
+  const audio = await describeSamples(source, format, {
     offset: sound.offset + skipped,
     size: sound.size - skipped,
   });

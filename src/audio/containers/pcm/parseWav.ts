@@ -1,10 +1,12 @@
 import { assertReadable } from '../../errors';
 import { uintLE } from '../bytes';
+import { parseMp3 } from '../mp3/parseMp3';
 import type { ByteSource } from '../source';
 import type { ParsedAudio } from '../types';
 import { describeSamples, findChunks, type Chunk } from './chunks';
 import { wavEncodingOf, type PcmFormat } from './encodings';
 
+const MP3_TAG = 0x55;
 const EXTENSIBLE_TAG = 0xfffe;
 const EXTENSIBLE_FORMAT_BYTES = 40;
 const MAX_32_BIT_SIZE = 0xffff_ffff;
@@ -15,16 +17,18 @@ export async function parseWav(source: ByteSource): Promise<ParsedAudio> {
   const data = chunks.get('data');
   assertReadable(formatChunk && data);
 
-  const format = readFormat(
-    await source.read(
-      formatChunk.offset,
-      Math.min(formatChunk.size, EXTENSIBLE_FORMAT_BYTES),
-    ),
+  const formatBytes = await source.read(
+    formatChunk.offset,
+    Math.min(formatChunk.size, EXTENSIBLE_FORMAT_BYTES),
   );
+  if (uintLE(formatBytes, 0, 2) === MP3_TAG) {
+    return parseMp3(source);
+  }
+  const format = readFormat(formatBytes);
   const size = await dataSize(source, data, chunks.get('ds64'));
   return {
     format: 'wav',
-    ...describeSamples(source, format, { offset: data.offset, size }),
+    ...(await describeSamples(source, format, { offset: data.offset, size })),
   };
 }
 
