@@ -28,6 +28,8 @@ export async function analyzeFile(
   const startedMs = performance.now();
   const reader = await openAudioFile(file);
   let decodeMs = performance.now() - startedMs;
+  let pendingReads = 0;
+  let decodingSinceMs = 0;
   let decoding: Promise<unknown> = Promise.resolve();
 
   const chart = await analyzeAudio(
@@ -38,12 +40,16 @@ export async function analyzeFile(
     {
       index: reader.index,
       read(...range) {
-        const fromMs = performance.now();
-        const read = reader.read(...range).finally(() => {
-          decodeMs += performance.now() - fromMs;
+        if (pendingReads++ === 0) {
+          decodingSinceMs = performance.now();
+        }
+        const read = reader.read(...range);
+        decoding = Promise.allSettled([decoding, read]).then(() => {
+          if (--pendingReads === 0) {
+            decodeMs += performance.now() - decodingSinceMs;
+          }
         });
-        decoding = read;
-        return read;
+        return decoding.then(() => read);
       },
     },
   );

@@ -27,6 +27,12 @@ async function countingReader(seconds: number): Promise<AudioReader> {
   };
 }
 
+function samplesRead(reader: AudioReader): number {
+  return jest
+    .mocked(reader.read)
+    .mock.calls.reduce((sum, [, count]) => sum + count, 0);
+}
+
 describe('windows', () => {
   test.each([30, 63, 130])(
     '%d s are decoded once, and heard in overlapping windows',
@@ -35,7 +41,7 @@ describe('windows', () => {
       const heard: Tensor[] = [];
       const model: ModelRunner = {
         run(inputs) {
-          heard.push(inputs.audio);
+          heard.push({ ...inputs.audio, data: inputs.audio.data.slice() });
           return createFixedModel().run(inputs);
         },
       };
@@ -43,10 +49,7 @@ describe('windows', () => {
 
       const length =
         FRAME_SAMPLES * Math.ceil((seconds * SAMPLE_RATE) / FRAME_SAMPLES);
-      const decoded = jest
-        .mocked(reader.read)
-        .mock.calls.reduce((sum, [, count]) => sum + count, 0);
-      expect(decoded).toBe(length);
+      expect(samplesRead(reader)).toBe(length);
       let end = 1;
       for (const { data, dims } of heard) {
         const [start, size] = [data[0], dims[1]];
@@ -63,11 +66,11 @@ describe('windows', () => {
     },
   );
 
-  test('the next window, and no more, is decoded while the model runs', async () => {
+  test('the next minute, and no more, is decoded while the model runs', async () => {
     const reader = await countingReader(7200);
     void analyzeAudio({ model: { run: never }, compute }, reader);
     await new Promise(resolve => setImmediate(resolve));
-    expect(reader.read).toHaveBeenCalledTimes(2);
+    expect(Math.round(samplesRead(reader) / SAMPLE_RATE / 60)).toBe(2);
   });
 
   test('a decoder that fails midway fails the analysis', async () => {

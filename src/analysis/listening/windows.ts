@@ -9,9 +9,11 @@ import { FRAME_SAMPLES, SAMPLE_RATE, type Span } from '../frames';
 /** Both are even, as the model pools frames in pairs. */
 export const KEPT_FRAMES = 672;
 const CONTEXT_FRAMES = 48;
+/** A window's three pieces decode side by side, and each is a short copy on the JS thread. */
+const PIECE_SAMPLES = 240 * FRAME_SAMPLES;
 
 export type ModelWindow = { heard: Span; kept: Span };
-export type WindowAudio = { heard: Span; tensor: Tensor };
+export type WindowAudio = { heard: Span; tensor: Tensor; spare?: Float32Array };
 
 export function planWindows(frameCount: number): ModelWindow[] {
   const windows: ModelWindow[] = [];
@@ -28,30 +30,25 @@ export function planWindows(frameCount: number): ModelWindow[] {
   return windows;
 }
 
-/** The overlap with `previous` is copied rather than decoded again. */
+/**
+ * The overlap with `previous` is copied rather than decoded again, and the array
+ * of the window before that one is overwritten, so the model must be done with it.
+ */
 export async function readWindow(
   reader: AudioReader,
   heard: Span,
   previous?: WindowAudio,
 ): Promise<WindowAudio> {
+  const { channels } = reader.index;
   const length = (heard.end - heard.start) * FRAME_SAMPLES;
+  const data =
+    previous?.spare?.length === channels * length
+      ? previous.spare
+      : new Float32Array(channels * length);
+
   const overlap = previous
     ? (previous.heard.end - heard.start) * FRAME_SAMPLES
     : 0;
-  const fresh =
-    overlap < length
-      ? await reader.read(
-          heard.start * FRAME_SAMPLES + overlap,
-          length - overlap,
-          SAMPLE_RATE,
-        )
-      : [];
-
-  const channels = previous ? previous.tensor.dims[0] : fresh.length;
-  const data = new Float32Array(channels * length);
-  fresh.forEach((samples, channel) =>
-    data.set(samples, channel * length + overlap),
-  );
   for (let channel = 0; previous && channel < channels; channel++) {
     const end = (channel + 1) * previous.tensor.dims[1];
     data.set(
@@ -59,5 +56,26 @@ export async function readWindow(
       channel * length,
     );
   }
-  return { heard, tensor: { data, dims: [channels, length] } };
+
+  async function readPiece(offset: number): Promise<void> {
+    const count = Math.min(PIECE_SAMPLES, length - offset);
+    const piece = await reader.read(
+      heard.start * FRAME_SAMPLES + offset,
+      count,
+      SAMPLE_RATE,
+    );
+    piece.forEach((samples, channel) =>
+      data.set(samples, channel * length + offset),
+    );
+  }
+  const pieces: Promise<void>[] = [];
+  for (let offset = overlap; offset < length; offset += PIECE_SAMPLES) {
+    pieces.push(readPiece(offset));
+  }
+  await Promise.all(pieces);
+  return {
+    heard,
+    tensor: { data, dims: [channels, length] },
+    spare: previous?.tensor.data,
+  };
 }
