@@ -1,8 +1,10 @@
 import { analyzeAudio } from '../analysis/analyzeAudio';
 import type { AppThunk } from '../app/store';
+import { DamagedAudioError } from '../audio/errors';
 import { createAudioReader } from '../audio/reader';
 import type { Chart } from '../chart/types';
 import { messageOf } from '../common/errors';
+import { StorageFullError } from '../services/errors';
 import { attempt } from './failures';
 import {
   analysisDequeued,
@@ -46,7 +48,7 @@ export function runAnalysisJob(
     async function stopShort(error: unknown): Promise<void> {
       const outcome: Outcome = signal.aborted
         ? { analysisState: 'pending', failureReason: null }
-        : { analysisState: 'failed', failureReason: messageOf(error) };
+        : { analysisState: 'failed', failureReason: reasonOf(error) };
       // Shown before it is saved, since a full disk may refuse this write too.
       dispatch(projectChanged({ id, changes: outcome }));
       if (!signal.aborted || !selectProject(getState(), id)) {
@@ -104,4 +106,13 @@ function detectChart(
       },
     );
   };
+}
+
+function reasonOf(error: unknown): string {
+  const message = messageOf(error);
+  const isForUsers =
+    error instanceof DamagedAudioError ||
+    error instanceof StorageFullError ||
+    message === MISSING_AUDIO;
+  return isForUsers ? message : `The analysis stopped unexpectedly: ${message}`;
 }

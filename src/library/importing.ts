@@ -1,6 +1,7 @@
 import type { AppThunk } from '../app/store';
 import { checkAudio } from '../audio/checkAudio';
 import type { AudioIndex } from '../audio/audioIndex';
+import { AudioRejectedError } from '../audio/errors';
 import { formatTime } from '../common/time';
 import { StorageFullError } from '../services/errors';
 import type { Files, PickedFile } from '../services/files';
@@ -72,7 +73,7 @@ function withPickedAudio<Result>(
   keep: (copy: CheckedCopy) => Promise<Result>,
 ): AppThunk<Promise<Result | null>> {
   return async (dispatch, getState, services) => {
-    const { files, picker } = services;
+    const { background, files, picker } = services;
 
     async function bringIn(picked: PickedFile): Promise<Result> {
       dispatch(importStageChanged('copying'));
@@ -99,7 +100,9 @@ function withPickedAudio<Result>(
     const result =
       picked &&
       (await dispatch(
-        attempt(`Couldn't import “${picked.name}”`, () => bringIn(picked)),
+        attempt(`Couldn't import “${picked.name}”`, () =>
+          background.run(() => bringIn(picked)),
+        ),
       ));
     dispatch(importStageChanged('idle'));
     return result;
@@ -119,6 +122,6 @@ async function copyIn(
   } catch (error) {
     throw error instanceof StorageFullError
       ? error
-      : new Error("This file couldn't be read.");
+      : new AudioRejectedError('unreadable');
   }
 }

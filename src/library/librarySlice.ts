@@ -23,7 +23,7 @@ type LibraryState = {
   queue: string[];
   progress: Progress;
   importStage: ImportStage;
-  /** Corrections that a failed save left in memory only, by project id. */
+  /** Corrections whose save is under way or has failed, by project id. */
   unsavedCorrections: Record<string, Chart | null | undefined>;
   failure: Failure | null;
 };

@@ -20,9 +20,9 @@ export function openProject(id: string): AppThunk<Promise<OpenedProject>> {
     if (!project) {
       throw new Error('This song is no longer in your library.');
     }
-    const [charts, audioIndex, audioBytes] = await Promise.all([
-      readCharts(database, id),
+    const [audioIndex, charts, audioBytes] = await Promise.all([
       readAudioIndex(database, id),
+      readCharts(database, id),
       files.size(project.audioPath),
     ]);
 

@@ -65,16 +65,14 @@ export function saveCorrections(
   id: string,
   chart: Chart | null,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _, { database }) => {
+  return async (dispatch, getState, { database }) => {
+    dispatch(correctionsHeld({ id, chart }));
     await dispatch(
       attempt("Couldn't save your corrections", async () => {
-        try {
-          await database.batch(chartReplace(id, 'corrected', chart));
-        } catch (error) {
-          dispatch(correctionsHeld({ id, chart }));
-          throw error;
+        await database.batch(chartReplace(id, 'corrected', chart));
+        if (getState().library.unsavedCorrections[id] === chart) {
+          dispatch(correctionsSaved(id));
         }
-        dispatch(correctionsSaved(id));
         dispatch(
           projectChanged({ id, changes: await readKeyAndTempo(database, id) }),
         );

@@ -14,7 +14,7 @@ import { Screen } from '../ui/Screen';
 /** On a phone held sideways the list gets the whole height, beside the rest. */
 const SIDEWAYS_MAX_HEIGHT_DP = 500;
 const SIDEWAYS_MIN_WIDTH_DP = 560;
-const SIDEBAR_WIDTH_DP = 232;
+const SIDEBAR_WIDTH_DP = 248;
 
 export function LibraryScreen({
   navigation,

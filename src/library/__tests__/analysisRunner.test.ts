@@ -115,7 +115,7 @@ test('a failure keeps the audio and its reason, and Retry clears it', async () =
   const app = await launch(storage);
   expect(app.project(id)).toMatchObject({
     analysisState: 'failed',
-    failureReason: 'Out of memory',
+    failureReason: 'The analysis stopped unexpectedly: Out of memory',
   });
   await app.analyze(id);
   expect(app.project(id)).toMatchObject({

@@ -48,9 +48,11 @@ export async function readCharts(
        SELECT json_group_array(json_object(
          'startMs', startMs, 'endMs', endMs, 'root', root, 'quality', quality,
          'bass', bass, 'confidence', confidence, 'alternatives', json(alternatives)
-       ) ORDER BY id)
-       FROM chordSegments
-       WHERE projectId = charts.projectId AND edition = charts.edition
+       ))
+       FROM (
+         SELECT * FROM chordSegments
+         WHERE projectId = charts.projectId AND edition = charts.edition ORDER BY id
+       )
      ) AS segments
      FROM charts WHERE projectId = ?`,
     [projectId],
@@ -95,13 +97,14 @@ export function chartReplace(
       params: [...owner, keyRoot, keyMode, tempoBpm, tuningCents, ...lists],
     },
     {
-      sql: `INSERT INTO chordSegments
+      sql: `WITH parsed AS MATERIALIZED (SELECT key, jsonb(value) AS value FROM json_each(?))
+            INSERT INTO chordSegments
               (projectId, edition, id, startMs, endMs, root, quality, bass, confidence, alternatives)
             SELECT ?, ?, key, round(value ->> 'startMs'), round(value ->> 'endMs'),
               value ->> 'root', value ->> 'quality', value ->> 'bass',
               value ->> 'confidence', value -> 'alternatives'
-            FROM json_each(?)`,
-      params: [...owner, JSON.stringify(chart.segments)],
+            FROM parsed`,
+      params: [JSON.stringify(chart.segments), ...owner],
     },
     summary,
   ];

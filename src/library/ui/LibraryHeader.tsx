@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md },
   top: { flexDirection: 'row', alignItems: 'flex-end' },
   titles: { flex: 1, gap: spacing.sm },
-  about: { paddingRight: 0, marginBottom: -spacing.sm },
+  about: { paddingRight: 0, paddingTop: spacing.sm },
 });

@@ -1,14 +1,22 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { FlatList, View } from 'react-native';
 import { useAppSelector } from '../../app/hooks';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { selectIsImporting, selectMatches } from '../librarySlice';
+import type { Project } from '../types';
 import { ImportingRow } from './ImportingRow';
 import { ProjectRow, type RowActions } from './ProjectRow';
 
 /** Rows are kept mounted for this many screens, the visible one included. */
-const WINDOW_SCREENS = 3;
+const WINDOW_SCREENS = 2;
+const ROWS_PER_BATCH = 8;
 
 type Props = RowActions & { query: string; onClearQuery: () => void };
 
@@ -24,6 +32,11 @@ export function ProjectList({
   const onSwipe = useCallback((id: string, open: boolean) => {
     setSwipedId(open ? id : current => (current === id ? null : current));
   }, []);
+
+  const list = useRef<FlatList<Project>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, importing]);
 
   if (isEmpty && !importing) {
     return (
@@ -48,6 +61,7 @@ export function ProjectList({
   }
   return (
     <FlatList
+      ref={list}
       data={matches}
       extraData={swipedId}
       // Keyed by position, so a search refills the mounted rows instead of mounting others.
@@ -62,6 +76,8 @@ export function ProjectList({
       )}
       ListHeaderComponent={importing ? ImportingRow : null}
       windowSize={WINDOW_SCREENS}
+      initialNumToRender={ROWS_PER_BATCH}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

@@ -14,8 +14,7 @@ export type Prompt = {
 };
 
 const WHAT_DELETING_COSTS = {
-  import:
-    'and its chords will be removed. The file you imported it from stays where it is.',
+  import: 'and its chords will be removed. Your original file is not touched.',
   recording:
     'and its chords will be removed. This is the only copy of the recording.',
 };

@@ -118,5 +118,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  options: { alignItems: 'flex-end' },
+  options: {
+    alignItems: 'flex-end',
+    marginLeft: -spacing.sm,
+    paddingRight: spacing.xs,
+  },
 });

@@ -12,7 +12,7 @@ export function useRetry({ id, failureReason }: Project): Retry {
   const dispatch = useAppDispatch();
   const audioMissing = failureReason === MISSING_AUDIO;
   return {
-    label: audioMissing ? 'Pick the file' : 'Retry',
+    label: audioMissing ? 'Pick file' : 'Retry',
     async start() {
       const hasAudio = !audioMissing || (await dispatch(relinkAudio(id)));
       if (hasAudio) {
