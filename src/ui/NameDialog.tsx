@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -27,6 +28,10 @@ export function NameDialog({
   const [submitted, setSubmitted] = useState(false);
   const name = draft.trim();
 
+  // A sheet that closes as this opens takes back the focus that `autoFocus` gave.
+  const field = useRef<TextInput>(null);
+  useEffect(() => field.current?.focus(), []);
+
   function save(): void {
     setSubmitted(true);
     if (name !== '') {
@@ -43,6 +48,7 @@ export function NameDialog({
       onClose={() => onClose(name)}
     >
       <TextField
+        ref={field}
         autoFocus
         selectTextOnFocus
         label="Name"

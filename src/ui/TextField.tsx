@@ -1,8 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { sizes, spacing, typography, useColors } from '../theme/tokens';
 
-type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & { label: string };
+type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
+  label: string;
+  ref?: Ref<TextInput>;
+};
 
 export function TextField({ label, style, ...rest }: Props): ReactElement {
   const colors = useColors();
