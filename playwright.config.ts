@@ -19,6 +19,7 @@ export default defineConfig({
     baseURL: runningApp ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 20_000,
     launchOptions: { executablePath: chromiumPath() },
   },
   webServer: runningApp
