@@ -6,30 +6,27 @@ import { usePlayer } from '../playerContext';
 import {
   BLOCK_DP,
   OVERHANG_DP,
-  playingRow,
   ROW_DP,
+  rowAt,
   STRIP_DP,
   xInRow,
-  type Frame,
+  type Grid,
 } from './grid';
 import type { Viewport } from './useViewport';
 
 const WIDTH_DP = 2;
 
-type Props = { viewport: Viewport; frame: Frame };
+type Props = { viewport: Viewport; grid: Grid };
 
 /** A view above the canvas, so that playing redraws no rows. */
-export function Playhead({
-  viewport: { grid, scrollY },
-  frame,
-}: Props): ReactElement {
+export function Playhead({ viewport: { scrollY }, grid }: Props): ReactElement {
   const { accent } = useColors();
   const { positionMs } = usePlayer();
   const place = useAnimatedStyle(() => {
-    const row = playingRow(grid.get(), frame, positionMs.get());
+    const row = rowAt(grid, positionMs.get());
     return {
       transform: [
-        { translateX: xInRow(grid.get(), frame, row, positionMs.get()) },
+        { translateX: xInRow(grid, row, positionMs.get()) },
         { translateY: row * ROW_DP - scrollY.get() },
       ],
     };

@@ -15,9 +15,9 @@ import { stepLoopEnd, type LoopEnd } from '../loopEnds';
 import { loopSet } from '../playerSlice';
 import { selectLoop, selectShift, selectShownChart } from '../selectors';
 import { blocksInRow } from './blocks';
-import { ROW_DP, STRIP_DP, type Frame, type Grid } from './grid';
+import { ROW_DP, STRIP_DP, type Grid } from './grid';
 import { handlePlace } from './handles';
-import { useRestingView } from './useRestingView';
+import { useRestingScroll } from './useRestingScroll';
 import { useTimelineActions } from './useTimelineActions';
 import type { Viewport } from './useViewport';
 
@@ -29,21 +29,21 @@ const BLOCK_ACTIONS = [
   { name: 'shapes', label: 'Show shapes' },
 ];
 
-type Placing = { grid: Grid; scrollY: number; frame: Frame };
+type Placing = { grid: Grid; scrollY: number };
 
 export function SpokenBlocks({
   viewport,
-  frame,
+  grid,
 }: {
   viewport: Viewport;
-  frame: Frame;
+  grid: Grid;
 }): ReactElement {
-  const { grid, scrollY, isMoving } = useRestingView(viewport);
+  const { scrollY, isMoving } = useRestingScroll(viewport);
   const chart = useAppSelector(selectShownChart);
   const shift = useAppSelector(selectShift);
   // Hundreds of labels must hold up neither a capo step nor the first frame.
   const spokenShift = useDeferredValue<Shift | null>(shift, null);
-  const placing = { grid, scrollY, frame };
+  const placing = { grid, scrollY };
   return (
     <View
       role="group"
@@ -64,14 +64,14 @@ const Blocks = memo(function BlockViews({
   ...placing
 }: Placing & { chart: Chart; shift: Shift }): ReactElement[] {
   const { tap, hold } = useTimelineActions();
-  const { grid, scrollY, frame } = placing;
+  const { grid, scrollY } = placing;
   const rows = Array.from(
-    { length: Math.ceil(frame.height / ROW_DP) + 1 },
+    { length: Math.ceil(grid.height / ROW_DP) + 1 },
     (_, index) => Math.floor(scrollY / ROW_DP) + index,
   );
   return rows.flatMap(row => {
     const band = visibleBand(placing, row);
-    return (band ? blocksInRow(chart.segments, grid, frame, row) : []).map(
+    return (band ? blocksInRow(chart.segments, grid, row) : []).map(
       ({ segment, left, width, startsHere }) => (
         <View
           key={`${row} ${segment.startMs}`}
@@ -104,7 +104,7 @@ function Handle({
   if (!loop) {
     return null;
   }
-  const { row, x } = handlePlace(placing.grid, placing.frame, loop, end);
+  const { row, x } = handlePlace(placing.grid, loop, end);
   const band = visibleBand(placing, row);
   return (
     band && (
@@ -112,7 +112,7 @@ function Handle({
         {...adjustableTime(
           label,
           loop[end],
-          placing.frame.durationMs,
+          placing.grid.durationMs,
           direction =>
             dispatch(loopSet(stepLoopEnd(segments, loop, end, direction))),
         )}
@@ -123,11 +123,11 @@ function Handle({
 }
 
 function visibleBand(
-  { scrollY, frame }: Placing,
+  { scrollY, grid }: Placing,
   row: number,
 ): ViewStyle | null {
   const top = Math.max(0, row * ROW_DP + STRIP_DP - scrollY);
-  const height = Math.min(frame.height, (row + 1) * ROW_DP - scrollY) - top;
+  const height = Math.min(grid.height, (row + 1) * ROW_DP - scrollY) - top;
   return height >= MIN_VISIBLE_DP
     ? { position: 'absolute', top, height }
     : null;

@@ -1,6 +1,6 @@
 import { segmentIndexAt, type Span } from '../../chart/lookups';
 import type { Segment } from '../../chart/types';
-import { rowStartMs, xInRow, type Frame, type Grid } from './grid';
+import { rowStartMs, xInRow, type Grid } from './grid';
 
 /** The part of a span that lies in one row, in whole dp. */
 export type Piece = {
@@ -13,21 +13,16 @@ export type Piece = {
 
 export type Block = Piece & { segment: Segment };
 
-export function pieceInRow(
-  span: Span,
-  grid: Grid,
-  frame: Frame,
-  row: number,
-): Piece | null {
+export function pieceInRow(span: Span, grid: Grid, row: number): Piece | null {
   const fromMs = Math.max(span.startMs, rowStartMs(grid, row));
   const toMs = Math.min(span.endMs, rowStartMs(grid, row + 1));
   if (toMs <= fromMs) {
     return null;
   }
-  const left = Math.round(xInRow(grid, frame, row, fromMs));
+  const left = Math.round(xInRow(grid, row, fromMs));
   return {
     left,
-    width: Math.round(xInRow(grid, frame, row, toMs)) - left,
+    width: Math.round(xInRow(grid, row, toMs)) - left,
     startsHere: fromMs === span.startMs,
     endsHere: toMs === span.endMs,
   };
@@ -36,13 +31,12 @@ export function pieceInRow(
 export function blocksInRow(
   segments: Segment[],
   grid: Grid,
-  frame: Frame,
   row: number,
 ): Block[] {
   const first = segmentIndexAt(segments, rowStartMs(grid, row));
   const last = segmentIndexAt(segments, rowStartMs(grid, row + 1));
   return segments.slice(first, last + 1).flatMap(segment => {
-    const piece = pieceInRow(segment, grid, frame, row);
+    const piece = pieceInRow(segment, grid, row);
     return piece ? { ...piece, segment } : [];
   });
 }

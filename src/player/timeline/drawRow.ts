@@ -1,6 +1,6 @@
 /** One row of the lead sheet, drawn from its blocks' top edge. */
 import { isDoubtful, partName, type Span } from '../../chart/lookups';
-import type { Chart, Segment } from '../../chart/types';
+import type { Chart } from '../../chart/types';
 import { lastIndexAtMost } from '../../common/numbers';
 import { formatTime } from '../../common/time';
 import type { Colors } from '../../theme/tokens';
@@ -9,14 +9,7 @@ import { displaySegment } from '../displaySegment';
 import type { Type } from '../lettering';
 import { blocksInRow, pieceInRow, type Block, type Piece } from './blocks';
 import { fitName } from './fitName';
-import {
-  BLOCK_DP,
-  GUTTER_DP,
-  rowStartMs,
-  xInRow,
-  type Frame,
-  type Grid,
-} from './grid';
+import { BLOCK_DP, GUTTER_DP, rowStartMs, xInRow, type Grid } from './grid';
 import type { Pen } from './pen';
 
 const STRIP_TYPE: Type = { face: 'mono', size: 10 };
@@ -33,44 +26,39 @@ const HANDLE_DP = { width: 10, height: 13, top: -3 };
 export type Scene = {
   chart: Chart;
   shift: Shift;
-  frame: Frame;
-  current: Segment;
+  grid: Grid;
+  /** The block being played. */
+  inked: Span | null;
   /** The loop, or its first chord while it is being picked. */
   shaded: Span | null;
   hasHandles: boolean;
 };
 
-export function drawRow(pen: Pen, scene: Scene, grid: Grid, row: number): void {
-  const { chart, frame } = scene;
-  const staff = pieceInRow(
-    { startMs: 0, endMs: frame.durationMs },
-    grid,
-    frame,
-    row,
-  );
+export function drawRow(pen: Pen, scene: Scene, row: number): void {
+  const { chart, grid } = scene;
+  const staff = pieceInRow({ startMs: 0, endMs: grid.durationMs }, grid, row);
   if (!staff) {
     return;
   }
-  const blocks = blocksInRow(chart.segments, grid, frame, row);
-  const shaded = scene.shaded && pieceInRow(scene.shaded, grid, frame, row);
+  const blocks = blocksInRow(chart.segments, grid, row);
+  const shaded = scene.shaded && pieceInRow(scene.shaded, grid, row);
   if (shaded) {
     pen.box('wash', shaded.left, 0, shaded.width, BLOCK_DP);
   }
   pen.box('rule', staff.left, 0, staff.width, 1);
   pen.box('rule', staff.left, BLOCK_DP - 1, staff.width, 1);
-  drawStrip(pen, scene, grid, row, staff.left);
+  drawStrip(pen, scene, row, staff.left);
   for (const block of blocks) {
     drawBlock(pen, scene, block);
   }
-  drawTicks(pen, scene, grid, row);
+  drawTicks(pen, scene, row);
   if (shaded) {
     drawLoop(pen, shaded, scene.hasHandles);
   }
 }
 
-/** No-chord stays on paper: a long silence would otherwise fill the screen with ink. */
-function isInked({ current }: Scene, ms: number): boolean {
-  return current.root !== null && ms >= current.startMs && ms < current.endMs;
+function isInked({ inked }: Scene, ms: number): boolean {
+  return inked !== null && ms >= inked.startMs && ms < inked.endMs;
 }
 
 function drawBlock(pen: Pen, scene: Scene, block: Block): void {
@@ -111,20 +99,21 @@ function drawBlock(pen: Pen, scene: Scene, block: Block): void {
   }
 }
 
-function drawTicks(pen: Pen, scene: Scene, grid: Grid, row: number): void {
+function drawTicks(pen: Pen, scene: Scene, row: number): void {
+  const { grid } = scene;
   const { beatsMs, beatPlaces } = scene.chart;
   const lastBeatBefore = (ms: number): number =>
     lastIndexAtMost(beatsMs.length, index => beatsMs[index], ms - 1);
   const first = lastBeatBefore(rowStartMs(grid, row)) + 1;
   const last = lastBeatBefore(rowStartMs(grid, row + 1));
   const beatDp =
-    ((beatsMs[first + 1] - beatsMs[first]) / grid.rowMs) * scene.frame.width;
+    ((beatsMs[first + 1] - beatsMs[first]) / grid.rowMs) * grid.width;
   const isCrowded = beatDp < MIN_TICK_GAP_DP;
   for (let beat = first; beat <= last; beat++) {
     const isBar = beatPlaces[beat] === 1;
     if (isBar || !isCrowded) {
       const height = isBar && !isCrowded ? TICK_DP.bar : TICK_DP.beat;
-      const x = Math.round(xInRow(grid, scene.frame, row, beatsMs[beat]));
+      const x = Math.round(xInRow(grid, row, beatsMs[beat]));
       pen.box(
         isInked(scene, beatsMs[beat]) ? 'paper' : 'pencil',
         x,
@@ -139,20 +128,19 @@ function drawTicks(pen: Pen, scene: Scene, grid: Grid, row: number): void {
 /** The row's time, and the name of any part that starts in it. */
 function drawStrip(
   pen: Pen,
-  { chart, frame }: Scene,
-  grid: Grid,
+  { chart, grid }: Scene,
   row: number,
   left: number,
 ): void {
-  const time = formatTime(Math.round(rowStartMs(grid, row)));
+  const time = formatTime(rowStartMs(grid, row));
   pen.text('pencil', time, STRIP_TYPE, left, BASELINE_DP.strip);
   if (chart.parts.length < 2) {
     return;
   }
-  const right = GUTTER_DP + frame.width;
+  const right = GUTTER_DP + grid.width;
   let free = left + pen.widthOf(time, STRIP_TYPE) + STRIP_GAP_DP;
   chart.parts.forEach((part, index) => {
-    const piece = pieceInRow(part, grid, frame, row);
+    const piece = pieceInRow(part, grid, row);
     if (!piece?.startsHere) {
       return;
     }

@@ -20,14 +20,9 @@ import { useAppSelector } from '../../app/hooks';
 import { clamp } from '../../common/numbers';
 import type { LoopEnd } from '../loopEnds';
 import { selectLoop } from '../selectors';
-import {
-  limitScroll,
-  pinchGrid,
-  scrollLimits,
-  timeAt,
-  type Frame,
-} from './grid';
+import { limitScroll, maxScroll, timeAt, type Grid } from './grid';
 import { handleAt } from './handles';
+import { usePinch } from './usePinch';
 import { useTimelineActions } from './useTimelineActions';
 import type { Viewport } from './useViewport';
 
@@ -39,9 +34,9 @@ const FLING_MS = 600;
 
 export function useTimelineGesture(
   viewport: Viewport,
-  frame: Frame,
+  grid: Grid,
 ): ComposedGesture {
-  const { grid, scrollY } = viewport;
+  const { scrollY } = viewport;
   const { tap, hold } = useTimelineActions();
   // Taken on touch, since Follow may move the rows under a resting finger.
   const touchedMs = useSharedValue(0);
@@ -51,7 +46,7 @@ export function useTimelineGesture(
     maxDistance: SLOP_DP,
     onBegin: ({ x, y }) => {
       'worklet';
-      touchedMs.set(timeAt(grid.get(), frame, x, y + scrollY.get()));
+      touchedMs.set(timeAt(grid, x, y + scrollY.get()));
     },
     onActivate: () => {
       'worklet';
@@ -69,8 +64,8 @@ export function useTimelineGesture(
     },
   });
   return useCompetingGestures(
-    usePinch(viewport, frame),
-    useDrag(viewport, frame, stoppedFling),
+    usePinch(viewport, grid),
+    useDrag(viewport, grid, stoppedFling),
     longPress,
     press,
   );
@@ -78,8 +73,8 @@ export function useTimelineGesture(
 
 /** Moves an end of the loop if it starts on one, and otherwise scrolls. */
 function useDrag(
-  { grid, scrollY }: Viewport,
-  frame: Frame,
+  { scrollY }: Viewport,
+  grid: Grid,
   stoppedFling: SharedValue<boolean>,
 ): PanGesture {
   const { dragEnd, dropEnd, stopFollowing } = useTimelineActions();
@@ -99,9 +94,7 @@ function useDrag(
       if (isCoasting.get()) {
         cancelAnimation(scrollY);
       }
-      grabbed.set(
-        loop && handleAt(grid.get(), frame, loop, x, y + scrollY.get()),
-      );
+      grabbed.set(loop && handleAt(grid, loop, x, y + scrollY.get()));
     },
     onActivate: () => {
       'worklet';
@@ -116,15 +109,10 @@ function useDrag(
         scheduleOnRN(
           dragEnd,
           end,
-          timeAt(
-            grid.get(),
-            frame,
-            x,
-            clamp(y, 0, frame.height) + scrollY.get(),
-          ),
+          timeAt(grid, x, clamp(y, 0, grid.height) + scrollY.get()),
         );
       } else {
-        scrollY.set(limitScroll(grid.get(), frame, scrollY.get() - changeY));
+        scrollY.set(limitScroll(grid, scrollY.get() - changeY));
       }
     },
     onDeactivate: ({ velocityY }) => {
@@ -136,54 +124,11 @@ function useDrag(
       releasedAtMs.set(Date.now());
       isCoasting.set(true);
       scrollY.set(
-        withDecay(
-          { velocity: -velocityY, clamp: scrollLimits(grid.get(), frame) },
-          () => {
-            'worklet';
-            isCoasting.set(false);
-          },
-        ),
+        withDecay({ velocity: -velocityY, clamp: [0, maxScroll(grid)] }, () => {
+          'worklet';
+          isCoasting.set(false);
+        }),
       );
-    },
-  });
-}
-
-function usePinch(
-  { grid, scrollY, isZooming, initial, zoomTo }: Viewport,
-  frame: Frame,
-): PinchGesture {
-  const { keepZoom } = useTimelineActions();
-  const start = useSharedValue({ grid: initial.grid, anchorMs: 0, scale: 1 });
-
-  return usePinchGesture({
-    onActivate: ({ focalX, focalY, scale }) => {
-      'worklet';
-      cancelAnimation(grid);
-      cancelAnimation(scrollY);
-      isZooming.set(true);
-      const pinchedMs = timeAt(
-        grid.get(),
-        frame,
-        focalX,
-        focalY + scrollY.get(),
-      );
-      start.set({
-        grid: grid.get(),
-        anchorMs: clamp(pinchedMs, 0, frame.durationMs - 1),
-        scale,
-      });
-    },
-    onUpdate: ({ scale }) => {
-      'worklet';
-      const from = start.get();
-      grid.set(pinchGrid(from.grid, from.anchorMs, scale / from.scale));
-    },
-    onDeactivate: () => {
-      'worklet';
-      // Whole seconds keep the rows' times round.
-      const seconds = Math.round(grid.get().rowMs / 1000);
-      zoomTo(seconds, start.get().anchorMs);
-      scheduleOnRN(keepZoom, seconds);
     },
   });
 }

@@ -1,11 +1,15 @@
-import { useAnimatedReaction, withTiming } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useAppSelector } from '../../app/hooks';
 import type { RootState } from '../../app/store';
 import { MOTION_MS } from '../../theme/tokens';
 import { usePlayer } from '../playerContext';
 import { selectIsPlaying, selectLoop } from '../selectors';
-import { readingScroll, revealingScroll } from './follow';
-import type { Frame } from './grid';
+import { isInView, readingScroll } from './follow';
+import type { Grid } from './grid';
 import type { Viewport } from './useViewport';
 
 /** The rows hold still while a loop is picked or dragged, so that a finger finds them. */
@@ -13,10 +17,18 @@ function selectIsFollowing({ prefs, player }: RootState): boolean {
   return prefs.followEnabled && !player.loopPicking && !player.loopDraft;
 }
 
-export function useFollow(
-  { grid, scrollY, isZooming }: Viewport,
-  frame: Frame,
+/** A far target is jumped to, since the rows between would be a blur. */
+function scrollTo(
+  scrollY: SharedValue<number>,
+  grid: Grid,
+  target: number,
 ): void {
+  'worklet';
+  const isNear = Math.abs(target - scrollY.get()) <= grid.height;
+  scrollY.set(isNear ? withTiming(target, { duration: MOTION_MS }) : target);
+}
+
+export function useFollow({ scrollY, pinch }: Viewport, grid: Grid): void {
   const { positionMs } = usePlayer();
   const isFollowing = useAppSelector(selectIsFollowing);
   const isPlaying = useAppSelector(selectIsPlaying);
@@ -24,23 +36,27 @@ export function useFollow(
 
   useAnimatedReaction(
     () =>
-      isFollowing && isPlaying && !isZooming.get()
-        ? readingScroll(grid.get(), frame, positionMs.get(), loop)
+      isFollowing && isPlaying && !pinch.get()
+        ? readingScroll(grid, positionMs.get(), loop)
         : null,
     (target, previous) => {
       if (target !== null && target !== previous) {
-        scrollY.set(withTiming(target, { duration: MOTION_MS }));
+        scrollTo(scrollY, grid, target);
       }
     },
   );
 
-  // A zoom alone moves nothing here, so a paused pinch keeps the pinched moment.
+  // Answers a seek or a resize but no zoom, so a paused pinch keeps the pinched moment.
   useAnimatedReaction(
-    () => positionMs.get(),
-    ms => {
-      if (isFollowing && !isPlaying) {
-        const target = revealingScroll(grid.get(), frame, ms, scrollY.get());
-        scrollY.set(withTiming(target, { duration: MOTION_MS }));
+    () =>
+      isFollowing && !isPlaying
+        ? { ms: positionMs.get(), height: grid.height }
+        : null,
+    (now, previous) => {
+      const hasChanged =
+        now?.ms !== previous?.ms || now?.height !== previous?.height;
+      if (now && hasChanged && !isInView(grid, now.ms, scrollY.get())) {
+        scrollTo(scrollY, grid, readingScroll(grid, now.ms, loop));
       }
     },
   );

@@ -1,5 +1,8 @@
-/** The scroll and the zoom, both owned by the UI thread. */
-import { useCallback, useEffect, useMemo, useState } from 'react';
+/**
+ * How the rows are moved, all on the UI thread. A pinch only magnifies them;
+ * on release they fade out, are wrapped anew and fade back in.
+ */
+import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   useSharedValue,
   withTiming,
@@ -12,97 +15,60 @@ import { MOTION_MS } from '../../theme/tokens';
 import { usePlayer } from '../playerContext';
 import { selectLoop } from '../selectors';
 import { readingScroll } from './follow';
-import {
-  limitScroll,
-  restingGrid,
-  timeAt,
-  type Frame,
-  type Grid,
-} from './grid';
+import { limitScroll, ROW_DP, timeAt, type Grid } from './grid';
+import { scrollAfterZoom } from './zoom';
 
-export type View = { grid: Grid; scrollY: number };
+type Pinch = { x: number; y: number; anchorMs: number };
 
 export type Viewport = {
-  grid: SharedValue<Grid>;
+  initialScrollY: number;
   scrollY: SharedValue<number>;
-  /** From the start of a zoom until its rows have come to rest. */
-  isZooming: SharedValue<boolean>;
-  initial: View;
-  /** A worklet. Eases to a resting zoom, with `anchorMs` staying in its row. */
-  zoomTo(seconds: number, anchorMs: number): void;
+  /** From the start of a pinch until its zoom is applied. */
+  pinch: SharedValue<Pinch | null>;
+  magnification: SharedValue<number>;
+  opacity: SharedValue<number>;
 };
 
-export function useViewport(frame: Frame): Viewport {
+export function useViewport(grid: Grid): Viewport {
   const { deck, positionMs } = usePlayer();
   const loop = useAppSelector(selectLoop);
-  const zoomSeconds = useAppSelector(({ prefs }) => prefs.zoomSecondsPerView);
-  const [initial] = useState((): View => {
-    const grid = { rowMs: zoomSeconds * 1000, originMs: 0 };
-    return {
-      grid,
-      scrollY: readingScroll(grid, frame, deck.positionMs(), loop),
-    };
-  });
-  const grid = useSharedValue(initial.grid);
-  const scrollY = useSharedValue(initial.scrollY);
-  const isZooming = useSharedValue(false);
-  const targetSeconds = useSharedValue(zoomSeconds);
-
-  const zoomTo = useCallback(
-    (seconds: number, anchorMs: number) => {
-      'worklet';
-      const resting = restingGrid(grid.get(), anchorMs, seconds * 1000);
-      const easing = { duration: MOTION_MS };
-      targetSeconds.set(seconds);
-      isZooming.set(true);
-      scrollY.set(
-        withTiming(limitScroll(resting, frame, scrollY.get()), easing),
-      );
-      grid.set(
-        withTiming(resting, easing, finished => {
-          'worklet';
-          if (finished) {
-            isZooming.set(false);
-          }
-        }),
-      );
-    },
-    [frame, grid, isZooming, scrollY, targetSeconds],
+  const [initialScrollY] = useState(() =>
+    readingScroll(grid, deck.positionMs(), loop),
   );
+  const scrollY = useSharedValue(initialScrollY);
+  const pinch = useSharedValue<Pinch | null>(null);
+  const magnification = useSharedValue(1);
+  const opacity = useSharedValue(1);
 
-  // Applies a zoom chosen in the menu, and keeps the scroll in range when the view is resized.
+  const lastGrid = useRef(grid);
   useEffect(() => {
+    const before = lastGrid.current;
+    lastGrid.current = grid;
     scheduleOnUI(() => {
       'worklet';
-      if (targetSeconds.get() !== zoomSeconds) {
-        const firstMs = timeAt(grid.get(), frame, 0, scrollY.get());
+      const top = scrollY.get();
+      if (before.rowMs !== grid.rowMs) {
+        // A zoom from the menu holds the playhead, or the nearest moment in view.
         const lastMs = timeAt(
-          grid.get(),
-          frame,
-          0,
-          scrollY.get() + frame.height,
+          before,
+          before.width,
+          top + before.height - ROW_DP,
         );
-        zoomTo(zoomSeconds, clamp(positionMs.get(), firstMs, lastMs));
-      } else if (!isZooming.get()) {
-        const limited = limitScroll(grid.get(), frame, scrollY.get());
-        if (limited !== scrollY.get()) {
-          scrollY.set(limited);
-        }
+        const anchorMs =
+          pinch.get()?.anchorMs ??
+          clamp(positionMs.get(), timeAt(before, 0, top), lastMs);
+        scrollY.set(scrollAfterZoom(before, grid, anchorMs, top));
+        pinch.set(null);
+        magnification.set(1);
+        opacity.set(withTiming(1, { duration: MOTION_MS }));
+      } else if (limitScroll(grid, top) !== top) {
+        scrollY.set(limitScroll(grid, top));
       }
     });
-  }, [
-    frame,
-    grid,
-    isZooming,
-    positionMs,
-    scrollY,
-    targetSeconds,
-    zoomSeconds,
-    zoomTo,
-  ]);
+  }, [grid, magnification, opacity, pinch, positionMs, scrollY]);
 
   return useMemo(
-    () => ({ grid, scrollY, isZooming, initial, zoomTo }),
-    [grid, scrollY, isZooming, initial, zoomTo],
+    () => ({ initialScrollY, scrollY, pinch, magnification, opacity }),
+    [initialScrollY, scrollY, pinch, magnification, opacity],
   );
 }

@@ -6,8 +6,7 @@ import { fitName } from '../fitName';
 import { BLOCK_DP, GUTTER_DP } from '../grid';
 import type { Pen } from '../pen';
 
-const GRID = { rowMs: 8000, originMs: 0 };
-const FRAME = { width: 400, height: 400, durationMs: 60_000 };
+const GRID = { rowMs: 8000, durationMs: 60_000, width: 400, height: 400 };
 
 const widthOf: Pen['widthOf'] = (text, { size }) => text.length * size * 0.6;
 
@@ -39,19 +38,17 @@ function draw(song: Chart, row = 0, scene: Partial<Scene> = {}): Drawing {
         baseline,
       }),
   };
-  const [current] = chart('N').segments;
   drawRow(
     pen,
     {
       chart: song,
       shift: PLAIN_VIEW,
-      frame: FRAME,
-      current,
+      grid: GRID,
+      inked: null,
       shaded: null,
       hasHandles: false,
       ...scene,
     },
-    GRID,
     row,
   );
   return drawing;
@@ -103,7 +100,7 @@ test('a name shrinks, shortens, then stacks, and is never cut to another chord',
 test('no name or numeral leaves its block, at any width', () => {
   for (let ms = 250; ms <= 3000; ms += 25) {
     const song = chart(`E♭maj7/B♭:${ms / 1000}`);
-    const [block] = blocksInRow(song.segments, GRID, FRAME, 0);
+    const [block] = blocksInRow(song.segments, GRID, 0);
     const strays = draw(song).texts.filter(
       ({ x, width, baseline }) =>
         baseline > 0 && (x < 1 || x + width > block.width),
@@ -115,7 +112,7 @@ test('no name or numeral leaves its block, at any width', () => {
 test('the current block is inked, and a doubtful one is lighter and marked', () => {
   const song = chart('C F G');
   song.segments[2].confidence = 0.1;
-  const drawing = draw(song, 0, { current: song.segments[1] });
+  const drawing = draw(song, 0, { inked: song.segments[1] });
   expect(drawing.boxes).toContainEqual({
     tone: 'ink',
     x: 100,
