@@ -11,6 +11,8 @@ import { decodeAlacPacket } from '../../codecs/alac';
 import { memorySource } from '../../codecs/memorySource';
 import { interleavedFloats, openPcm } from '../../codecs/pcm';
 
+declare const scheduler: { postTask<T>(task: () => T): Promise<T> };
+
 export function createDecoder(): AudioDecoder {
   return {
     async decode(file, sampleRate) {
@@ -52,12 +54,15 @@ async function convertAlac(file: ArrayBuffer): Promise<ArrayBuffer | null> {
     START,
     audio.layout.packetCount,
   );
-  return floatWav(
-    audio,
-    offsets.map((offset, i) =>
-      decodeAlacPacket(config, bytes.subarray(offset, offset + sizes[i])),
-    ),
-  );
+  const samples = [];
+  for (const [i, offset] of offsets.entries()) {
+    const packet = bytes.subarray(offset, offset + sizes[i]);
+    // A task for each packet lets the page draw in between.
+    samples.push(
+      await scheduler.postTask(() => decodeAlacPacket(config, packet)),
+    );
+  }
+  return floatWav(audio, samples);
 }
 
 function floatWav(

@@ -3,6 +3,8 @@ import type { Files } from '../../services/files';
 
 /** Headers come in clusters, so one read of storage serves many small ones. */
 const READ_AHEAD_BYTES = 16_384;
+/** A walk over an MP4 reads three tables side by side. */
+const HELD_BLOCKS = 4;
 
 export type ReadableFiles = Pick<Files, 'read' | 'size'>;
 
@@ -20,8 +22,7 @@ export async function openSource(
   if (size === null) {
     throw new Error('The audio file is missing.');
   }
-  let held: Uint8Array = new Uint8Array(0);
-  let heldOffset = 0;
+  let held: { offset: number; bytes: Uint8Array }[] = [];
 
   return {
     size,
@@ -33,12 +34,18 @@ export async function openSource(
       if (length > READ_AHEAD_BYTES) {
         return files.read(path, offset, length);
       }
-      if (offset < heldOffset || offset + length > heldOffset + held.length) {
+      let block = held.find(
+        each =>
+          offset >= each.offset &&
+          offset + length <= each.offset + each.bytes.length,
+      );
+      if (!block) {
         const ahead = Math.min(READ_AHEAD_BYTES, size - offset);
-        held = await files.read(path, offset, ahead);
-        heldOffset = offset;
+        block = { offset, bytes: await files.read(path, offset, ahead) };
+        held = [block, ...held].slice(0, HELD_BLOCKS);
       }
-      return held.subarray(offset - heldOffset, offset - heldOffset + length);
+      const start = offset - block.offset;
+      return block.bytes.subarray(start, start + length);
     },
   };
 }

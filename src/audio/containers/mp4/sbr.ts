@@ -14,7 +14,7 @@ const PADDING_PAYLOADS = [0b0000, 0b0001];
 /** A constant-bitrate encoder pads a quiet packet with several fill elements. */
 const MAX_FILL_ELEMENTS = 6;
 
-/** Plain AAC matches by chance in about one packet of fifty. */
+/** Plain AAC matches by chance in about one packet of a hundred. */
 export function mostHaveSbr(packets: Uint8Array[]): boolean {
   return packets.filter(hasSbr).length > packets.length / 2;
 }
