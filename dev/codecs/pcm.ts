@@ -8,7 +8,7 @@ import {
 } from '../../src/audio/containers/pcm/encodings';
 import { memorySource } from './memorySource';
 
-export type PcmFile = PcmFormat & { frameCount: number; samples: DataView };
+type PcmFile = PcmFormat & { frameCount: number; samples: DataView };
 
 const SAMPLE_READERS: Record<
   PcmEncoding,

@@ -1,5 +1,5 @@
 /**
- * `npx tsx dev/tools/checkFormats.ts FOLDER` imports and analyses each file that
+ * `npm run check:formats -- FOLDER` imports and analyses each file that
  * FOLDER/expected.tsv lists, and compares its joined slices with a whole decode.
  */
 import assert from 'node:assert/strict';
@@ -70,7 +70,7 @@ async function checkFile(
 
 async function main(folder: string | undefined): Promise<void> {
   if (!folder) {
-    console.error('Usage: npx tsx dev/tools/checkFormats.ts FOLDER');
+    console.error('Usage: npm run check:formats -- FOLDER');
     process.exitCode = 2;
     return;
   }

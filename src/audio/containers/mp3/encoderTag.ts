@@ -9,7 +9,7 @@ const GAPLESS_ENCODERS = ['LAME', 'Lavf', 'Lavc'];
 const GAPLESS_OFFSET = 21;
 const DECODER_DELAY_FRAMES = 529;
 
-export type EncoderTag = {
+type EncoderTag = {
   delayFrames: number;
   paddingFrames: number;
   packetCount: number | null;

@@ -9,7 +9,7 @@ const MAX_CHILDREN = 1024;
 const MAX_BODY_BYTES = 1024;
 
 /** The range is the box's body. */
-export type Box = Range & { type: string };
+type Box = Range & { type: string };
 
 /** Null when no box starts at `offset`. One that overruns `end` is cut to it. */
 export async function boxAt(
