@@ -4,6 +4,8 @@ import type { Locator, Page } from '@playwright/test';
 const MOVES = 12;
 const FRAME_MS = 16;
 const LONG_PRESS_MS = 800;
+/** A finger that lifts while moving is a fling, and Chromium swallows the next tap. */
+const REST_MS = 100;
 
 type Point = { x: number; y: number };
 type Target = Locator | Point;
@@ -39,6 +41,7 @@ export async function createTouch(page: Page): Promise<Touch> {
     for (let step = 1; step <= MOVES; step++) {
       await send('touchMove', fingersAt(step / MOVES), FRAME_MS);
     }
+    await page.waitForTimeout(REST_MS);
     await send('touchEnd', [], 0);
   }
 
