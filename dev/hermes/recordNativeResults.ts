@@ -15,13 +15,13 @@ export async function recordNativeResults(
   { files, decoder }: ReaderServices,
   path: string,
 ): Promise<NativeResults> {
-  const decodes: NativeResults['decodes'] = [];
+  let longestDecodeFrames = 0;
   const modelRuns: NativeResults['modelRuns'] = [];
   const model = await loadNodeModel();
 
   const decode: AudioDecoder['decode'] = async (file, sampleRate) => {
     const channels = await decoder.decode(file, sampleRate);
-    decodes.push({ channels: channels.length, frames: channels[0].length });
+    longestDecodeFrames = Math.max(longestDecodeFrames, channels[0].length);
     return channels;
   };
   const run: ModelRunner['run'] = async inputs => {
@@ -51,5 +51,5 @@ export async function recordNativeResults(
     Math.max(head.length, size - PCM_EDGE_BYTES),
     PCM_EDGE_BYTES,
   );
-  return { file: { size, head, tail }, decodes, modelRuns };
+  return { file: { size, head, tail }, longestDecodeFrames, modelRuns };
 }

@@ -12,19 +12,17 @@ const PATH = 'audio/song';
 export type NativeResults = {
   /** Bytes between `head` and `tail` read as zeros. */
   file: { size: number; head: Uint8Array; tail: Uint8Array };
-  decodes: { channels: number; frames: number }[];
+  /** Only the model looks at samples, so every decode gives this much silence. */
+  longestDecodeFrames: number;
   modelRuns: { name: string; dims: readonly number[]; bytes: Uint8Array }[][];
 };
 
 export async function replayAnalysis(
-  { file, decodes, modelRuns }: NativeResults,
+  { file, longestDecodeFrames, modelRuns }: NativeResults,
   nextTask: (thread: Thread) => Promise<void> = async () => {},
 ): Promise<Chart> {
-  const silence = new Float32Array(
-    Math.max(...decodes.map(({ frames }) => frames)),
-  );
+  const silence = new Float32Array(longestDecodeFrames);
   const later = <T>(value: T): Promise<T> => nextTask('js').then(() => value);
-  let decodeCount = 0;
   let runCount = 0;
 
   const services = {
@@ -33,12 +31,7 @@ export async function replayAnalysis(
       read: (_path: string, offset: number, length: number) =>
         later(readRange(file, offset, length)),
     },
-    decoder: {
-      decode(): Promise<Float32Array[]> {
-        const { channels, frames } = decodes[decodeCount++];
-        return later(new Array(channels).fill(silence.subarray(0, frames)));
-      },
-    },
+    decoder: { decode: () => later([silence, silence]) },
   };
   const index = await checkAudio(services, PATH);
   return analyzeAudio(
