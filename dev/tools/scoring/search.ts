@@ -28,6 +28,7 @@ const TARGETS: Target[] = [
       'doubleWeight',
       'halfWeight',
       'barWeight',
+      'halfBarWeight',
     ],
     measures: ['tempo'],
   },
@@ -53,6 +54,11 @@ const TARGETS: Target[] = [
     group: 'qualities',
     names: ['seventhCost', 'majorSeventhCost', 'minorSeventhCost'],
     measures: ['sevenths'],
+  },
+  {
+    group: 'qualities',
+    names: ['powerChordCost'],
+    measures: ['majmin', 'sevenths'],
   },
 ];
 

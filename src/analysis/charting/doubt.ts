@@ -32,7 +32,19 @@ function likeliestClasses(probabilities: number[], count: number): number[] {
   return classes;
 }
 
-/** Confidence is the chance that the root and the third are right. */
+/** The chance that the root and third are right. The key may have settled the third, and a sus has none. */
+function confidenceIn(chord: Chord | null, classes: number[]): number {
+  'worklet';
+  if (!chord) {
+    return classes[NO_CHORD];
+  }
+  const major = classes[chord.root];
+  const minor = classes[12 + chord.root];
+  return chord.quality.startsWith('sus')
+    ? Math.min(1, major + minor)
+    : Math.max(major, minor);
+}
+
 export function weighDoubt(
   hearing: Hearing,
   run: ChordRun,
@@ -47,14 +59,10 @@ export function weighDoubt(
   );
   const chroma = meanChromaOf(hearing.chroma, run);
   const others: Candidate[] = [];
-  let confidence = run.chord ? 0 : classes[NO_CHORD];
   likeliestClasses(classes, ALTERNATIVE_COUNT + 1).forEach(triadClass => {
     weighQualities(triadClass, chroma, settings.qualities).forEach(
       ({ quality, probability }) => {
         const chord = { root: triadClass % 12, quality, bass: null };
-        if (chord.root === run.chord?.root && quality === run.chord.quality) {
-          confidence += classes[triadClass];
-        }
         if (!sameChord(chord, run.chord)) {
           others.push({
             chord,
@@ -77,7 +85,7 @@ export function weighDoubt(
       }
     });
   return {
-    confidence: Math.round(100 * Math.min(1, confidence)) / 100,
+    confidence: Math.round(100 * confidenceIn(run.chord, classes)) / 100,
     alternatives,
   };
 }

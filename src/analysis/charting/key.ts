@@ -8,6 +8,12 @@ const PROFILES: { mode: Mode; weights: number[] }[] = [
   { mode: 'minor', weights: [1, 0, 0.1, 0.6, 0, 0.1, 0, 0.3, 0.1, 0, 0.1, 0] },
 ];
 
+/** By the key's mode and then the chord's third. A minor key has both dominants. */
+const HOME_ROOTS = {
+  major: { major: [0, 5, 7], minor: [2, 4, 9, 11] },
+  minor: { major: [3, 7, 8, 10], minor: [0, 2, 5, 7] },
+};
+
 /** With a mean of 0 and a length of 1, so that a dot product is a correlation. */
 function standardise(values: number[]): number[] {
   'worklet';
@@ -37,4 +43,13 @@ export function findKey(hearing: Hearing, span: Span): Key {
     }
   });
   return best;
+}
+
+/** Whether one of the model's major or minor classes belongs to the key. */
+export function isAtHome(triadClass: number, key: Key): boolean {
+  'worklet';
+  const degree = (triadClass + 12 - key.root) % 12;
+  return HOME_ROOTS[key.mode][triadClass < 12 ? 'major' : 'minor'].includes(
+    degree,
+  );
 }

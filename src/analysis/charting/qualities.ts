@@ -1,29 +1,13 @@
 /** Finds a triad's extended qualities in the chroma, and its inversions in the bass. */
-import { PITCH_CLASSES, semitonesOf } from '../../theory/chords';
-import { keyTriadOn } from '../../theory/scales';
-import {
-  QUALITIES,
-  type Chord,
-  type Key,
-  type Mode,
-  type Quality,
-} from '../../theory/types';
+import { semitonesOf } from '../../theory/chords';
+import type { Chord, Key, Quality } from '../../theory/types';
 import { FULL_LEVEL, type Hearing, type Span } from '../frames';
+import { isAtHome } from './key';
 import { COST_OF_LEVEL, switchCostsOf } from './tracks';
 import type { Settings } from './settings';
 import { cheapestRuns, type Run } from './viterbi';
 
-const TONES = Object.fromEntries(
-  QUALITIES.map(quality => [quality, semitonesOf(quality)]),
-);
 const POWER_CHORD_TONES = [0, 7];
-
-function keyThirds(mode: Mode): Quality[] {
-  return PITCH_CLASSES.map(root =>
-    keyTriadOn(root, { root: 0, mode }) === 'maj' ? 'maj' : 'min',
-  );
-}
-const KEY_THIRDS = { major: keyThirds('major'), minor: keyThirds('minor') };
 
 /** Of counting a pitch class as a chord tone rather than not, by its level. */
 const TONE_COST = COST_OF_LEVEL.map(
@@ -83,6 +67,15 @@ function toneCosts(
   return costs;
 }
 
+/** The key's third. Where the key has both or neither, the model's guess stands. */
+function powerChordQuality(triadClass: number, key: Key): Quality {
+  'worklet';
+  const majorFits = isAtHome(triadClass % 12, key);
+  const minorFits = isAtHome(12 + (triadClass % 12), key);
+  const isMajor = majorFits === minorFits ? triadClass < 12 : majorFits;
+  return isMajor ? 'maj' : 'min';
+}
+
 /** A run of one major or minor class can hold several chords, as in D Dsus4 D/F♯. */
 export function qualify(
   hearing: Hearing,
@@ -93,7 +86,7 @@ export function qualify(
   'worklet';
   const root = triad.state % 12;
   const templates = (triad.state < 12 ? UNDER_MAJOR : UNDER_MINOR).concat({
-    quality: KEY_THIRDS[key.mode][(root + 12 - key.root) % 12],
+    quality: powerChordQuality(triad.state, key),
     tones: POWER_CHORD_TONES,
     prior: 'powerChordCost',
   });

@@ -10,7 +10,7 @@ export const SETTINGS = {
     /** A frame of a chord that the piece hardly uses otherwise. */
     rareChordCost: 0.2,
     /** A frame of a chord that is foreign to the key. */
-    foreignChordCost: 0.3,
+    foreignChordCost: 0.15,
     /** An edge this near a beat moves onto it. */
     snapMs: 100,
   },
@@ -22,7 +22,7 @@ export const SETTINGS = {
     majorSeventhCost: 0.5,
     minorSeventhCost: 0.3,
     alteredFifthCost: 1.5,
-    suspendedCost: 2,
+    suspendedCost: 3,
     powerChordCost: 1.5,
     inversionCost: 1,
   },
@@ -33,7 +33,9 @@ export const SETTINGS = {
     /** The share of a period's score that comes from twice, and goes for half, its length. */
     doubleWeight: 0.3,
     halfWeight: 0.3,
-    barWeight: 1,
+    /** The same for bar lines, against the weight of the beats. */
+    barWeight: 2,
+    halfBarWeight: 0.8,
   },
   beats: {
     /** The cost of an interval's squared log ratio to the period. */

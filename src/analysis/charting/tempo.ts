@@ -80,13 +80,14 @@ function refinePeriod(sums: Float64Array, lag: number): number {
 function supportFor(
   sums: Float64Array,
   period: number,
-  settings: Settings['tempo'],
+  doubleWeight: number,
+  halfWeight: number,
 ): number {
   'worklet';
   const support =
     sums[highestNear(sums, period)] +
-    settings.doubleWeight * sums[highestNear(sums, 2 * period)] -
-    settings.halfWeight * sums[highestNear(sums, period / 2)];
+    doubleWeight * sums[highestNear(sums, 2 * period)] -
+    halfWeight * sums[highestNear(sums, period / 2)];
   return support / (sums[0] || 1);
 }
 
@@ -111,6 +112,7 @@ export function findPeriod(
   settings: Settings['tempo'],
 ): number | null {
   'worklet';
+  const { doubleWeight, halfWeight, halfBarWeight } = settings;
   const sums = autocorrelate(onset);
   const barSums = autocorrelate(quarterRate(downbeat));
   let best = null;
@@ -119,11 +121,12 @@ export function findPeriod(
     if (sums[lag] > sums[lag - 1] && sums[lag] >= sums[lag + 1]) {
       const period = interpolatePeak(sums, lag);
       const asBars = Math.max(
-        supportFor(barSums, period, settings),
-        supportFor(barSums, (3 / 4) * period, settings),
+        supportFor(barSums, period, doubleWeight, halfBarWeight),
+        supportFor(barSums, (3 / 4) * period, doubleWeight, halfBarWeight),
       );
       const support =
-        supportFor(sums, period, settings) + settings.barWeight * asBars;
+        supportFor(sums, period, doubleWeight, halfWeight) +
+        settings.barWeight * asBars;
       const octaves = Math.log2(
         STEPS_PER_MINUTE / period / settings.preferredBpm,
       );

@@ -9,6 +9,7 @@ import {
   type Span,
 } from '../frames';
 import type { Beat } from './bars';
+import { isAtHome } from './key';
 import { switchCostsOf } from './tracks';
 import type { Settings } from './settings';
 import { cheapestRuns, type Run } from './viterbi';
@@ -16,11 +17,6 @@ import { cheapestRuns, type Run } from './viterbi';
 /** A chord with this share of a piece, or more, is not rare in it. */
 const COMMON_SHARE = 0.1;
 const LONGEST_BEAT_MS = 2000;
-/** Classes with the tonic at C. A minor key has its major dominant too. */
-const AT_HOME = {
-  major: [0, 5, 7, 14, 16, 21],
-  minor: [3, 7, 8, 10, 12, 14, 17, 19],
-};
 
 function smooth(
   hearing: Hearing,
@@ -93,8 +89,7 @@ export function settleTriads(
   }
   const extra = rarityCosts(sketch, span, settings.rareChordCost).map(
     (cost, state) => {
-      const inC = state - (state % 12) + ((state + 12 - key.root) % 12);
-      const isForeign = state !== NO_CHORD && !AT_HOME[key.mode].includes(inC);
+      const isForeign = state !== NO_CHORD && !isAtHome(state, key);
       return isForeign ? cost + settings.foreignChordCost : cost;
     },
   );
