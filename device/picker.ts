@@ -18,7 +18,12 @@ export function createPicker(): FilePicker {
           type:
             Platform.OS === 'android' ? [types.audio, UNLABELLED] : types.audio,
         });
-        return { uri, name: name ?? '', size };
+        // iOS has already made its copy, so there is no room left to find for it.
+        return {
+          uri,
+          name: name ?? '',
+          size: Platform.OS === 'ios' ? null : size,
+        };
       } catch (error) {
         if (
           isErrorWithCode(error) &&
