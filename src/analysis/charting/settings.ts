@@ -23,8 +23,8 @@ export const SETTINGS = {
     minorSeventhCost: 0.3,
     alteredFifthCost: 1.5,
     suspendedCost: 3,
-    powerChordCost: 1.5,
-    inversionCost: 1,
+    powerChordCost: 0.8,
+    inversionCost: 0.3,
   },
   tempo: {
     /** Listeners tap near this tempo, give or take a spread in octaves. */
