@@ -1,5 +1,6 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import type { AppDispatch, RootState } from '../app/store';
+import { createInTurn } from '../common/inTurn';
 import { runAnalysisJob } from './analysisJob';
 
 /**
@@ -13,7 +14,7 @@ export const analysisRunner: Middleware<
 > = store => {
   let runningId: string | undefined;
   let controller: AbortController | undefined;
-  let lastJob = Promise.resolve();
+  const inTurn = createInTurn();
 
   return next => action => {
     const result = next(action);
@@ -24,9 +25,7 @@ export const analysisRunner: Middleware<
       controller = new AbortController();
       const { signal } = controller;
       if (id !== undefined) {
-        lastJob = lastJob.then(() =>
-          store.dispatch(runAnalysisJob(id, signal)),
-        );
+        void inTurn(() => store.dispatch(runAnalysisJob(id, signal)));
       }
     }
     return result;

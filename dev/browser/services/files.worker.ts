@@ -3,6 +3,7 @@
  * writes go to a copy, which is lost if the tab dies before closing it.
  */
 import { expose, transfer } from 'comlink';
+import { createInTurn, type InTurn } from '../../../src/common/inTurn';
 import { QUOTA_ERROR_NAME } from './storageErrors';
 
 const COPY_CHUNK_BYTES = 4 * 2 ** 20;
@@ -13,6 +14,10 @@ type StoredFile = FileSystemFileHandle & {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
+const turns: Record<string, InTurn> = {};
+/** Finding a file takes four round trips, so reads reuse it until it changes. */
+const snapshots = new Map<string, File>();
+
 async function folderNamed(
   name: string,
   create: boolean,
@@ -21,17 +26,36 @@ async function folderNamed(
   return root.getDirectoryHandle(name, { create });
 }
 
+async function fileAt(path: string, create: boolean): Promise<StoredFile> {
+  const [folder, name] = path.split('/');
+  const parent = await folderNamed(folder, create);
+  return (await parent.getFileHandle(name, { create })) as StoredFile;
+}
+
 /** Calls on one path take turns, because an open file refuses other callers. */
-function withFile<Result>(
+function inTurnOn<Result>(
+  path: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  turns[path] ??= createInTurn();
+  return turns[path](work);
+}
+
+function change(
   path: string,
   create: boolean,
-  work: (file: StoredFile) => Promise<Result>,
-): Promise<Result> {
-  const [folder, name] = path.split('/');
-  return navigator.locks.request(path, async () => {
-    const parent = await folderNamed(folder, create);
-    return work((await parent.getFileHandle(name, { create })) as StoredFile);
-  }) as Promise<Result>;
+  work: (file: StoredFile) => Promise<void>,
+): Promise<void> {
+  return inTurnOn(path, async () => {
+    snapshots.delete(path);
+    await work(await fileAt(path, create));
+  });
+}
+
+async function takeSnapshot(path: string): Promise<File> {
+  const snapshot = await (await fileAt(path, false)).getFile();
+  snapshots.set(path, snapshot);
+  return snapshot;
 }
 
 function writeChunks(
@@ -39,7 +63,7 @@ function writeChunks(
   offset: number,
   chunks: AsyncIterable<Uint8Array> | Uint8Array[],
 ): Promise<void> {
-  return withFile(path, true, async file => {
+  return change(path, true, async file => {
     const access = await file.createSyncAccessHandle();
     try {
       let at = offset;
@@ -83,25 +107,25 @@ const worker = {
     writeChunks(path, offset, [bytes]),
 
   size: (path: string): Promise<number | null> =>
-    withFile(path, false, async file => (await file.getFile()).size).catch(
+    inTurnOn(path, async () => (await takeSnapshot(path)).size).catch(
       ifMissing(null),
     ),
 
   read: (path: string, offset: number, length: number): Promise<Uint8Array> =>
-    withFile(path, false, async file => {
-      const range = (await file.getFile()).slice(offset, offset + length);
-      const buffer = await range.arrayBuffer();
+    inTurnOn(path, async () => {
+      const file = snapshots.get(path) ?? (await takeSnapshot(path));
+      const buffer = await file.slice(offset, offset + length).arrayBuffer();
       return transfer(new Uint8Array(buffer), [buffer]);
     }),
 
   move: (from: string, to: string): Promise<void> =>
-    withFile(from, false, async file => {
+    change(from, false, async file => {
       const [folder, name] = to.split('/');
       await file.move(await folderNamed(folder, true), name);
     }),
 
   remove: (path: string): Promise<void> =>
-    withFile(path, false, file => file.remove()).catch(ifMissing(undefined)),
+    change(path, false, file => file.remove()).catch(ifMissing(undefined)),
 
   list: (folder: string): Promise<string[]> =>
     folderNamed(folder, false).then(

@@ -26,7 +26,7 @@ function createWatchedModel(stallingRun?: number): WatchedModel {
   return model;
 }
 
-test('a finished job saves the key and tempo, and holds the background only while it runs', async () => {
+test('import and analysis run as background work, and save the key and tempo', async () => {
   const storage = createStorage();
   const model = createWatchedModel();
   const runsSeen: number[] = [];
@@ -37,7 +37,9 @@ test('a finished job saves the key and tempo, and holds the background only whil
     },
   };
   const app = await launch(storage, { model, background });
-  const id = await app.analyze(await app.importFile('Song.wav'));
+  const id = await app.importFile('Song.wav');
+  expect(runsSeen.splice(0)).toEqual([0, 0]);
+  await app.analyze(id);
 
   expect(runsSeen).toEqual([0, 1]);
   expect(app.project(id)).toMatchObject({
