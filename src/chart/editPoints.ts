@@ -1,12 +1,11 @@
 /** Where a split or a nudged edge lands: on the pulse, when there is one. */
 import { lastIndexAtMost } from '../common/numbers';
-import { MIN_SEGMENT_MS } from './limits';
+import { LONGEST_BEAT_MS, MIN_SEGMENT_MS } from './limits';
 import type { Span } from './lookups';
 
 const NUDGE_MS = 100;
 /** An edge this near a beat is on it already. */
 const ON_BEAT_MS = 60;
-const LONGEST_BEAT_MS = 2000;
 
 /** The playhead if it is in the block, or else the middle. Null if the block is too short. */
 export function splitPoint(

@@ -25,8 +25,20 @@ export function Banners({
   const isDismissed = useAppSelector(
     ({ player }) => player.practice.capoSuggestionDismissed,
   );
+  const hasChords = useAppSelector(selectShownChart).segments.some(
+    ({ root }) => root !== null,
+  );
   if (audioMissing) {
     return <MissingAudioBanner onRelinked={onRelinked} />;
+  }
+  if (!hasChords) {
+    return (
+      <Banner
+        label="No chords"
+        title="No chords were heard"
+        detail="Try a recording with louder, clearer accompaniment."
+      />
+    );
   }
   return isDismissed ? null : <CapoBanner />;
 }

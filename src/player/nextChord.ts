@@ -1,12 +1,11 @@
 /** What comes next, and when: the card's right-hand side. */
+import { LONGEST_BEAT_MS } from '../chart/limits';
 import { chordOf, lengthOf, segmentIndexAt, type Span } from '../chart/lookups';
 import type { Segment } from '../chart/types';
 import { clamp, lastIndexAtMost } from '../common/numbers';
 import { formatTime } from '../common/time';
 import { sameChord } from '../theory/chords';
 
-/** Slower than any tempo: beats this far apart have an unsure stretch between them. */
-const MAX_BEAT_MS = 1600;
 /** Beats that seem to slow by more than this have some missing between them. */
 const MAX_SLOWING = 1.15;
 /** A chord struck this share of a beat early is on that beat. */
@@ -98,7 +97,7 @@ function pulseAt(
     const index = clamp(near, 0, beatsMs.length - 2);
     const beatMs = beatsMs[index + 1] - beatsMs[index];
     const share = (ms - beatsMs[index]) / beatMs;
-    if (beatMs <= MAX_BEAT_MS && share >= -1 && share <= 2) {
+    if (beatMs <= LONGEST_BEAT_MS && share >= -1 && share <= 2) {
       return { beats: index + share, beatMs };
     }
   }

@@ -82,24 +82,11 @@ const initialState: PlayerState = {
   sheet: null,
 };
 
-function practiceOf({
-  capo,
-  transpose,
-  capoSuggestionDismissed,
-  loop,
-  speedPercent,
-  trainerEnabled,
-  countInEnabled,
-}: Project): Practice {
-  return {
-    capo,
-    transpose,
-    capoSuggestionDismissed,
-    loop,
-    speedPercent,
-    trainerEnabled,
-    countInEnabled,
-  };
+function practiceOf(project: Project): Practice {
+  const fields = Object.keys(initialState.practice) as (keyof Practice)[];
+  return Object.fromEntries(
+    fields.map(field => [field, project[field]]),
+  ) as Practice;
 }
 
 /** Charts are frozen on the way in, or Immer would walk every segment to freeze it. */

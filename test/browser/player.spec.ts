@@ -12,6 +12,33 @@ async function secondsInView(player: PlayerPage): Promise<number[]> {
   return (await player.blocks()).map(block => block.startSeconds);
 }
 
+/** Reads the screen, since the labelled blocks say nothing of what the canvas drew. */
+async function inkedSeconds(page: Page, player: PlayerPage): Promise<number[]> {
+  const blocks = await player.blocks();
+  const png = [...(await page.screenshot())];
+  return page.evaluate(
+    async shot => {
+      const image = await createImageBitmap(
+        new Blob([Uint8Array.from(shot.png)]),
+      );
+      const pixels = new OffscreenCanvas(image.width, image.height).getContext(
+        '2d',
+      )!;
+      pixels.drawImage(image, 0, 0);
+      // Most of a line through the middle, which a name or the playhead may cross.
+      const inked = shot.blocks.filter(({ x, y, width }) => {
+        const { data } = pixels.getImageData(x - width / 2, y, width, 1);
+        return (
+          data.filter((red, index) => index % 4 === 0 && red < 128).length >
+          width * 0.6
+        );
+      });
+      return [...new Set(inked.map(block => block.startSeconds))];
+    },
+    { blocks: blocks.filter(block => block.width >= 20), png },
+  );
+}
+
 async function expectZoom(
   page: Page,
   player: PlayerPage,
@@ -77,7 +104,11 @@ test('the transport seeks, and the screen stays awake only until the song ends',
     const count = { held: 0 };
     navigator.wakeLock.request = async () => {
       count.held++;
-      return { release: async () => void count.held-- } as WakeLockSentinel;
+      return {
+        release: async () => {
+          count.held--;
+        },
+      } as WakeLockSentinel;
     };
     return count;
   });
@@ -145,10 +176,13 @@ test('a pinch zooms about the pinched chord, a wheel turns Follow off, and both 
 
   await player.slider.press('ArrowRight');
   expect(await secondsInView(player)).toEqual(expect.arrayContaining([4, 6]));
-  await player.scrollTo(24);
+  await player.tapAt(24);
+  await expect.poll(() => inkedSeconds(page, player)).toEqual([24]);
   await expect(player.follow).not.toBeChecked();
+  await player.scrollTo(0);
+  expect(await inkedSeconds(page, player)).toEqual([]);
   await player.follow.tap();
-  expect(await secondsInView(player)).toContain(4);
+  await expect.poll(() => inkedSeconds(page, player)).toEqual([24]);
 
   await player.follow.tap();
   await player.openMenu();

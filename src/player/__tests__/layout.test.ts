@@ -15,6 +15,8 @@ const UPRIGHT: Hinge = {
   width: 0,
   height: 820,
 };
+const TABLE: Posture = { state: 'half-open', hinge: ACROSS };
+const BOOK: Posture = { state: 'half-open', hinge: UPRIGHT };
 const UNKNOWN: Posture = { state: 'unknown' };
 
 test.each<[string, string, number, number, Posture]>([
@@ -37,35 +39,11 @@ test.each<[string, string, number, number, Posture]>([
     700,
     { state: 'flat', hinge: ACROSS },
   ],
-  [
-    'a screen held like a book',
-    'unfolded',
-    700,
-    820,
-    { state: 'half-open', hinge: UPRIGHT },
-  ],
-  [
-    'a screen on a table',
-    'half-open',
-    820,
-    700,
-    { state: 'half-open', hinge: ACROSS },
-  ],
+  ['a screen held like a book', 'unfolded', 700, 820, BOOK],
+  ['a screen on a table', 'half-open', 820, 700, TABLE],
   ['a flat flip phone', 'portrait', 360, 880, { state: 'flat', hinge: ACROSS }],
-  [
-    'a flip phone on a table',
-    'half-open',
-    360,
-    880,
-    { state: 'half-open', hinge: ACROSS },
-  ],
-  [
-    'a flip phone held like a book',
-    'side-by-side',
-    880,
-    360,
-    { state: 'half-open', hinge: UPRIGHT },
-  ],
+  ['a flip phone on a table', 'half-open', 360, 880, TABLE],
+  ['a flip phone held like a book', 'side-by-side', 880, 360, BOOK],
 ])('%s gets the %s layout', (_device, kind, width, height, posture) => {
   expect(chooseLayout({ width, height }, posture).kind).toBe(kind);
 });

@@ -61,6 +61,7 @@ export function ChordCard({
       >
         <ChordName
           name={chord.name}
+          isChord={chord.fingered !== null}
           numeral={chord.fingered ? chord.numeral : undefined}
           size={NAME_DP * scale}
           width={nameWidth}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type TextStyle } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useLettering } from '../lettering';
+import { splitName } from '../splitName';
 import { placeName, SUFFIX_SIZE, type Placed } from './placeName';
 
 const LINE_HEIGHT = 1.2;
@@ -12,6 +13,8 @@ export type Align = 'left' | 'center' | 'right';
 
 type Props = {
   name: string;
+  /** False for a word or a dash, which must not read as a root from afar. */
+  isChord: boolean;
   spoken?: string;
   numeral?: string;
   size: number;
@@ -22,6 +25,7 @@ type Props = {
 /** A box of fixed size: a long name shrinks about its baseline, so nothing around it moves. */
 export function ChordName({
   name,
+  isChord,
   spoken,
   numeral = '',
   size,
@@ -31,8 +35,7 @@ export function ChordName({
   const lettering = useLettering();
   const ems = (text: string): number =>
     lettering?.widthOf(text, { face: 'serif', size: 1 }) ?? text.length;
-  const root = name.slice(0, 1);
-  const suffix = name.slice(1);
+  const [root, suffix] = isChord ? splitName(name) : ['', name];
   const placed = placeName(
     { root: ems(root), suffix: ems(suffix), numeral: ems(numeral) },
     size,
@@ -50,6 +53,7 @@ export function ChordName({
         {root}
         <Text
           variant="name"
+          tone={isChord ? 'ink' : 'pencil'}
           allowFontScaling={false}
           style={{ fontSize: Math.floor(placed.name.fontSize * SUFFIX_SIZE) }}
         >

@@ -25,6 +25,7 @@ export function NextChord({ scale, align, withBeats }: Props): ReactElement {
       </Caption>
       <ChordName
         name={next?.name ?? 'End'}
+        isChord={Boolean(next?.fingered)}
         spoken={next?.spoken}
         size={NAME_DP * scale}
         width={NEXT_WIDTH_DP * scale}

@@ -15,7 +15,7 @@ const NAME_SHARE_OF_ROW = 0.62;
 
 /** For the raised half of a foldable: the chord, the next one and when it comes. */
 export function RaisedCard(room: Size): ReactElement {
-  const { name, spoken } = useDisplay(useCurrentSegment());
+  const { name, spoken, fingered } = useDisplay(useCurrentSegment());
   const { isStacked, scale } = arrangeCard(room, IN_A_ROW, STACKED);
   return (
     <View
@@ -24,6 +24,7 @@ export function RaisedCard(room: Size): ReactElement {
       <View accessible role="group" aria-label={`Now: ${spoken}`}>
         <ChordName
           name={name}
+          isChord={fingered !== null}
           size={NAME_DP * scale}
           width={room.width * (isStacked ? 1 : NAME_SHARE_OF_ROW)}
           align="center"

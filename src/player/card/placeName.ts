@@ -1,4 +1,4 @@
-/** Shares of the root letter's size. A smaller suffix keeps most names at full height. */
+/** Shares of the root's size. A smaller suffix keeps most names at full height. */
 export const SUFFIX_SIZE = 0.66;
 const NUMERAL_SIZE = 0.3;
 const NUMERAL_GAP = 0.1;

@@ -40,7 +40,6 @@ function OpenSheet({
   const { deck } = usePlayer();
   const id = useAppSelector(({ player }) => player.projectId);
   const title = useAppSelector(selectTitle);
-  const onClose = (): void => void dispatch(sheetChanged(null));
   const about: ChartSheetProps = {
     chart: useAppSelector(selectChart),
     view: useAppSelector(selectChartView),
@@ -52,6 +51,10 @@ function OpenSheet({
     onCorrect: chart => dispatch(correctChart(chart)),
     onUndo: () => dispatch(undoCorrection()),
   };
+
+  function onClose(): void {
+    dispatch(sheetChanged(null));
+  }
 
   function restore(): void {
     dispatch(restoreDetected());

@@ -23,8 +23,10 @@ export function SpeedSheet({ onClose }: { onClose: () => void }): ReactElement {
   const hasTempo = useAppSelector(selectChart).parts.some(
     part => part.tempoBpm !== null,
   );
-  const change = (changes: Partial<Practice>): void =>
-    void dispatch(practiceChanged(changes));
+
+  function change(changes: Partial<Practice>): void {
+    dispatch(practiceChanged(changes));
+  }
 
   return (
     <Sheet title="Speed" onClose={onClose}>

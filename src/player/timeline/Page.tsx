@@ -1,4 +1,9 @@
-import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Picture,
+  Skia,
+  type SkPicture,
+} from '@shopify/react-native-skia';
 import { memo, useEffect, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, {
@@ -57,10 +62,7 @@ const Drawing = memo(function DrawingOfRows(rows: Rows): ReactElement {
   }
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
-  useEffect(
-    () => () => void setTimeout(() => picture.dispose(), RETIRE_AFTER_MS),
-    [picture],
-  );
+  useEffect(() => () => retire(picture), [picture]);
 
   return (
     <Canvas style={styles.canvas}>
@@ -68,6 +70,10 @@ const Drawing = memo(function DrawingOfRows(rows: Rows): ReactElement {
     </Canvas>
   );
 });
+
+function retire(picture: SkPicture): void {
+  setTimeout(() => picture.dispose(), RETIRE_AFTER_MS);
+}
 
 function useScene({ grid, firstRow, rowCount }: Rows): Scene {
   const chart = useAppSelector(selectShownChart);

@@ -1,5 +1,6 @@
 import type { ChordDisplay } from '../../theory/display';
 import type { Lettering, Type } from '../lettering';
+import { splitName } from '../splitName';
 
 /** A few fixed sizes keep the glyph cache warm while a pinch resizes every block. */
 const SIZES = [22, 18, 15, 12];
@@ -42,9 +43,7 @@ function settingsOf(
       width: Math.max(...lines.map(line => widthOf(line, type))),
     };
   }
-  const stacked = (shortNames.at(-1) ?? name)
-    .split(/^(.[♭♯]?)/)
-    .filter(Boolean);
+  const stacked = splitName(shortNames.at(-1) ?? name).filter(Boolean);
   return [
     ...[name, ...shortNames].flatMap(text =>
       SIZES.map(size => set([text], size)),

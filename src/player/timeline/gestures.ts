@@ -3,11 +3,9 @@ import {
   useCompetingGestures,
   useLongPressGesture,
   usePanGesture,
-  usePinchGesture,
   useTapGesture,
   type ComposedGesture,
   type PanGesture,
-  type PinchGesture,
 } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
