@@ -4,7 +4,7 @@ const TABLET_SHORT_SIDE_DP = 600;
 
 export type Size = { width: number; height: number };
 
-export type Layout =
+type Layout =
   | { kind: 'half-open'; hinge: Hinge }
   | { kind: 'unfolded' | 'side-by-side' | 'portrait' };
 

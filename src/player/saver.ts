@@ -2,7 +2,7 @@ const DEBOUNCE_MS = 1000;
 /** A little under the promised 5 s, since progress arrives in steps. */
 const WHILE_PLAYING_MS = 4500;
 
-export type Saver = {
+type Saver = {
   /** After a change, once changes have stopped for a second. */
   soon(): void;
   /** On playback's progress, which keeps coming where the system halts timers. */

@@ -4,15 +4,10 @@ import type { Span } from '../chart/lookups';
 import type { Chart } from '../chart/types';
 import { chartAsShown, type ChartView } from '../chart/view';
 import { selectProject } from '../library/librarySlice';
-import type { Project } from '../library/types';
 import type { Shift } from '../theory/types';
 
-export function selectOpenProject(state: RootState): Project | undefined {
-  return selectProject(state, state.player.projectId);
-}
-
 export function selectTitle(state: RootState): string {
-  return selectOpenProject(state)?.name ?? '';
+  return selectProject(state, state.player.projectId)?.name ?? '';
 }
 
 /** A count-in is playing too. */

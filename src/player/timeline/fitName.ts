@@ -8,7 +8,7 @@ const STACKED_SIZES = [12, 9];
 /** The air around a name, in ems. */
 const MARGIN = 0.36;
 
-export type FittedName = { lines: string[]; type: Type; width: number };
+type FittedName = { lines: string[]; type: Type; width: number };
 
 type Names = Pick<ChordDisplay, 'name' | 'shortNames'>;
 

@@ -5,7 +5,7 @@ import { askForShapes, dragLoop, dropLoop, tapBlock } from '../actions';
 import type { LoopEnd } from '../loopEnds';
 import { usePlayer } from '../playerContext';
 
-export type TimelineActions = {
+type TimelineActions = {
   tap(atMs: number): void;
   hold(atMs: number): void;
   dragEnd(end: LoopEnd, toMs: number): void;

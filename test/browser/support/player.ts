@@ -7,7 +7,7 @@ import { boxOf, type Touch } from './touch';
 const THUMB_PX = 8;
 const BLOCK_LABEL = /^(.+) (at|held from) ([\d:]+)/;
 
-export type Block = {
+type Block = {
   spoken: string;
   startSeconds: number;
   /** The remainder of a block that began in an earlier row. */
