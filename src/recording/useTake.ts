@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAppDispatch, useServices } from '../app/hooks';
+import { formatTime } from '../common/time';
 import { attempt } from '../library/failures';
 import { createTake } from './createTake';
 import type { Take, TakeState } from './takeState';
@@ -28,10 +29,7 @@ export function useTake(): TakeControls {
     createTake(services, dispatch, {
       onState: setState,
       onMeter: (level, elapsedMs) =>
-        setMeter(({ levels }) => ({
-          levels: [level, ...levels].slice(0, LEVELS_KEPT),
-          elapsedMs,
-        })),
+        setMeter(before => advanced(before, level, elapsedMs)),
     }),
   );
   // Android's own prompt also leaves the foreground: asking on every return would never end.
@@ -62,4 +60,14 @@ export function useTake(): TakeControls {
   }
 
   return { take, state, meter, openSettings };
+}
+
+/** Behind a locked screen, a render each second is enough to keep the time right. */
+function advanced(meter: Meter, level: number, elapsedMs: number): Meter {
+  const canWait =
+    AppState.currentState === 'background' &&
+    formatTime(elapsedMs) === formatTime(meter.elapsedMs);
+  return canWait
+    ? meter
+    : { levels: [level, ...meter.levels].slice(0, LEVELS_KEPT), elapsedMs };
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { MAX_NAME_LENGTH } from '../../library/names';
 import { Dialog } from '../../ui/Dialog';
 import { NameDialog } from '../../ui/NameDialog';
-import { asSentence } from './asSentence';
 
 type NameProps = {
   name: string;
@@ -41,4 +40,9 @@ export function LeaveDialog({ onStop, onStay }: LeaveProps): ReactElement {
       onClose={onStay}
     />
   );
+}
+
+/** An error's message may or may not end in a full stop. */
+function asSentence(message: string): string {
+  return message.replace(/\.?$/, '.');
 }

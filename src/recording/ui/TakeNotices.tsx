@@ -4,7 +4,7 @@ import { ImportButton } from '../../library/ui/ImportButton';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { asSentence } from './asSentence';
+import { Text } from '../../ui/Text';
 
 export function MicrophoneDenied({
   onOpenSettings,
@@ -32,8 +32,10 @@ export function TakeUnsaved({ reason, onRetry }: UnsavedProps): ReactElement {
     <>
       <Notice
         title="Not in your library yet"
-        message={`${asSentence(reason)} The recording itself is safe, and Chord Finder tries again each time it starts.`}
-      />
+        message="Your recording is safe. Chord Finder tries to add it again each time it starts."
+      >
+        <Text role="alert">{reason}</Text>
+      </Notice>
       <Button label="Try again" kind="primary" onPress={onRetry} />
     </>
   );
