@@ -12,7 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { selectIsImporting, selectMatches } from '../librarySlice';
 import type { Project } from '../types';
 import { ImportingRow } from './ImportingRow';
-import { ProjectRow, type RowActions } from './ProjectRow';
+import { ProjectRow, RowProject, type RowActions } from './ProjectRow';
 
 /** Rows are kept mounted for this many screens, the visible one included. */
 const WINDOW_SCREENS = 2;
@@ -28,10 +28,18 @@ export function ProjectList({
   const matches = useAppSelector(state => selectMatches(state, query));
   const isEmpty = useAppSelector(state => state.library.listings.length === 0);
   const importing = useAppSelector(selectIsImporting);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  const onSwipe = useCallback((id: string, open: boolean) => {
-    setSwipedId(open ? id : current => (current === id ? null : current));
+  const [swipedAt, setSwipedAt] = useState<number | null>(null);
+  const onSwipe = useCallback((position: number, open: boolean) => {
+    setSwipedAt(
+      open ? position : current => (current === position ? null : current),
+    );
   }, []);
+  useEffect(() => setSwipedAt(null), [query, matches.length]);
+
+  function confirmDelete(project: Project): void {
+    setSwipedAt(null);
+    actions.onPrompt({ kind: 'delete', project });
+  }
 
   const list = useRef<FlatList<Project>>(null);
   useEffect(() => {
@@ -63,16 +71,21 @@ export function ProjectList({
     <FlatList
       ref={list}
       data={matches}
-      extraData={swipedId}
+      extraData={swipedAt}
       // Keyed by position, so a search refills the mounted rows instead of mounting others.
       keyExtractor={(_, position) => String(position)}
-      renderItem={({ item }) => (
-        <ProjectRow
-          project={item}
-          swiped={item.id === swipedId}
-          onSwipe={onSwipe}
-          {...actions}
-        />
+      renderItem={({ item, index }) => (
+        <RowProject value={item}>
+          <ProjectRow
+            position={index}
+            swiped={index === swipedAt}
+            onSwipe={onSwipe}
+            onDelete={
+              index === swipedAt ? () => confirmDelete(item) : undefined
+            }
+            {...actions}
+          />
+        </RowProject>
       )}
       ListHeaderComponent={importing ? ImportingRow : null}
       windowSize={WINDOW_SCREENS}

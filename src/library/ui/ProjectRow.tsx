@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../app/hooks';
 import { sizes, spacing, useColors } from '../../theme/tokens';
@@ -20,19 +20,41 @@ export type RowActions = {
   onPrompt: (prompt: Prompt) => void;
 };
 
+/** Handed past the row's gesture, which then need not render when a search changes the project. */
+export const RowProject = createContext<Project | null>(null);
+
 type Props = RowActions & {
-  project: Project;
+  position: number;
   swiped: boolean;
-  onSwipe: (id: string, open: boolean) => void;
+  onSwipe: (position: number, open: boolean) => void;
+  /** Only the swiped row needs it. */
+  onDelete?: () => void;
 };
 
 export const ProjectRow = memo(function Row({
-  project,
+  position,
   swiped,
   onSwipe,
+  onDelete,
+  ...actions
+}: Props): ReactElement {
+  return (
+    <SwipeToDelete
+      open={swiped}
+      onOpenChange={open => onSwipe(position, open)}
+      onDelete={onDelete}
+    >
+      <RowContent disabled={swiped} {...actions} />
+    </SwipeToDelete>
+  );
+});
+
+function RowContent({
+  disabled,
   onOpen,
   onPrompt,
-}: Props): ReactElement {
+}: RowActions & { disabled: boolean }): ReactElement {
+  const project = useContext(RowProject)!;
   const colors = useColors();
   const status = useAppSelector(state => selectStatus(state, project));
   const badge = useAppSelector(state =>
@@ -44,63 +66,54 @@ export const ProjectRow = memo(function Row({
     project.failureReason !== null &&
     retryHintOf(project.failureReason);
 
-  function prompt(kind: Prompt['kind']): void {
-    onSwipe(project.id, false);
-    onPrompt({ kind, project });
-  }
-
   return (
-    <SwipeToDelete
-      open={swiped}
-      onOpenChange={open => onSwipe(project.id, open)}
-      onDelete={() => prompt('delete')}
-    >
-      <View style={[styles.row, { borderColor: colors.rule }]}>
-        <Touchable
-          aria-label={[project.name, speak(details), badge, hint]
-            .filter(Boolean)
-            .join(', ')}
-          disabled={swiped}
-          onPress={() =>
-            status === 'failed' ? prompt('retry') : onOpen(project)
-          }
-          style={styles.summary}
-        >
-          <View style={styles.words}>
-            <Text variant="name" numberOfLines={2}>
-              {project.name}
-            </Text>
-            <Text variant="caption" tone="pencil">
-              {details}
-            </Text>
-            {hint && (
-              <Text variant="caption" numberOfLines={3}>
-                {hint}
-              </Text>
-            )}
-          </View>
-          <Text
-            variant="label"
-            tone={status === 'done' ? 'pencil' : 'ink'}
-            style={
-              status !== 'done' && [styles.boxed, { borderColor: colors.ink }]
-            }
-          >
-            {badge}
+    <View style={[styles.row, { borderColor: colors.rule }]}>
+      <Touchable
+        aria-label={[project.name, speak(details), badge, hint]
+          .filter(Boolean)
+          .join(', ')}
+        disabled={disabled}
+        onPress={() =>
+          status === 'failed'
+            ? onPrompt({ kind: 'retry', project })
+            : onOpen(project)
+        }
+        style={styles.summary}
+      >
+        <View style={styles.words}>
+          <Text variant="name" numberOfLines={2}>
+            {project.name}
           </Text>
-        </Touchable>
-        <Button
-          kind="bare"
-          icon="more"
-          label={`Options for ${project.name}`}
-          disabled={swiped}
-          onPress={() => prompt('options')}
-          style={styles.options}
-        />
-      </View>
-    </SwipeToDelete>
+          <Text variant="caption" tone="pencil">
+            {details}
+          </Text>
+          {hint && (
+            <Text variant="caption" numberOfLines={3}>
+              {hint}
+            </Text>
+          )}
+        </View>
+        <Text
+          variant="label"
+          tone={status === 'done' ? 'pencil' : 'ink'}
+          style={
+            status !== 'done' && [styles.boxed, { borderColor: colors.ink }]
+          }
+        >
+          {badge}
+        </Text>
+      </Touchable>
+      <Button
+        kind="bare"
+        icon="more"
+        label={`Options for ${project.name}`}
+        disabled={disabled}
+        onPress={() => onPrompt({ kind: 'options', project })}
+        style={styles.options}
+      />
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderTopWidth: sizes.hairline },

@@ -22,7 +22,7 @@ type Props = PropsWithChildren<{
   /** True from the start of a swipe until the row is back in place. */
   open: boolean;
   onOpenChange: (open: boolean) => void;
-  onDelete: () => void;
+  onDelete?: () => void;
 }>;
 
 export function SwipeToDelete({
