@@ -5,7 +5,11 @@ import {
 } from '../services/decoder';
 import type { AudioIndex } from './audioIndex';
 import { cutSlice, maxSliceFrames } from './containers/cutSlice';
-import { openSource, type ReadableFiles } from './containers/source';
+import {
+  openSource,
+  type ByteSource,
+  type ReadableFiles,
+} from './containers/source';
 import type { Range } from './containers/types';
 import {
   assertReadable,
@@ -42,6 +46,8 @@ export function createAudioReader(
   path: string,
   index: AudioIndex,
 ): AudioReader {
+  let source: ByteSource | undefined;
+
   /** Views of `frames`, which may lack a few at the very end of the audio. */
   async function decodeFrames(
     frames: Range,
@@ -50,8 +56,9 @@ export function createAudioReader(
     const ratio = sampleRate / index.sampleRate;
     const delay = Math.round(index.delayFrames * ratio);
     const margin = RESAMPLER_MARGIN_FRAMES * Math.max(1, ratio);
+    source ??= await openSource(files, path);
     const slice = await cutSlice(
-      await openSource(files, path),
+      source,
       index,
       {
         start: Math.floor((frames.start + delay - margin) / ratio),

@@ -31,7 +31,11 @@ export function bitsAt(bytes: Uint8Array, bit: number, count: number): number {
 
 /** Shorter at the end of `bytes`, so that it can probe for a tag. */
 export function textAt(bytes: Uint8Array, at: number, length = 4): string {
-  return String.fromCharCode(...Array.from(bytes.subarray(at, at + length)));
+  let text = '';
+  for (let i = at; i < at + length && i < bytes.length; i++) {
+    text += String.fromCharCode(bytes[i]);
+  }
+  return text;
 }
 
 export function ascii(text: string): number[] {

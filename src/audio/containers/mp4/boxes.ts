@@ -17,10 +17,10 @@ export async function boxAt(
   offset: number,
   end: number,
 ): Promise<Box | null> {
-  const header = await source.read(
-    offset,
-    Math.min(LONG_HEADER_BYTES, end - offset),
-  );
+  return boxOf(await readBody(source, { start: offset, end }), offset, end);
+}
+
+function boxOf(header: Uint8Array, offset: number, end: number): Box | null {
   const isLong = header.length >= 4 && uintBE(header, 0, 4) === 1;
   const headerBytes = isLong ? LONG_HEADER_BYTES : 8;
   if (header.length < headerBytes) {
@@ -44,12 +44,21 @@ export async function childrenOf(
   parent: Range,
   lastType?: string,
 ): Promise<Box[]> {
-  const children = [];
-  let box = await boxAt(source, parent.start, parent.end);
-  while (box && children.length < MAX_CHILDREN) {
+  const children: Box[] = [];
+  let offset = parent.start;
+  // Small boxes share one read: a fragmented file has thousands of them.
+  let ahead: Uint8Array = new Uint8Array(0);
+  while (offset < parent.end && children.length < MAX_CHILDREN) {
+    if (ahead.length < LONG_HEADER_BYTES) {
+      ahead = await readBody(source, { start: offset, end: parent.end });
+    }
+    const box = boxOf(ahead, offset, parent.end);
+    if (!box) {
+      break;
+    }
     children.push(box);
-    box =
-      box.type === lastType ? null : await boxAt(source, box.end, parent.end);
+    ahead = ahead.subarray(box.end - offset);
+    offset = box.type === lastType ? parent.end : box.end;
   }
   return children;
 }
