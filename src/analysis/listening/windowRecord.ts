@@ -30,17 +30,11 @@ export function packRecord(
 ): ArrayBuffer {
   const record = new ArrayBuffer(RECORD_BYTES);
   new Float64Array(record, 0, 2).set([tuning.x, tuning.y]);
-  const { log } = Math;
   let offset = TUNING_BYTES;
   for (const { name, width, unit } of TRACKS) {
     const values = keptValues(outputs[name].data, width, window);
-    const count = values.length;
-    const bytes = new Uint8ClampedArray(record, offset, count);
-    const isCost = unit === 'cost';
-    const scale = isCost ? -COST_PER_NAT : FULL_LEVEL;
-    for (let i = 0; i < count; i++) {
-      bytes[i] = scale * (isCost ? log(values[i]) : values[i]);
-    }
+    const pack = unit === 'cost' ? packCosts : packLevels;
+    pack(values, new Uint8ClampedArray(record, offset, values.length));
     offset += width * KEPT_FRAMES;
   }
   return record;
@@ -64,6 +58,24 @@ export function unpackRecord(
   }
   const tuning = new Float64Array(record, 0, 2);
   return { x: tuning[0], y: tuning[1] };
+}
+
+function packCosts(
+  probabilities: Float32Array,
+  bytes: Uint8ClampedArray,
+): void {
+  const { log } = Math;
+  const scale = -COST_PER_NAT;
+  for (let i = bytes.length - 1; i >= 0; i--) {
+    bytes[i] = scale * log(probabilities[i]);
+  }
+}
+
+function packLevels(values: Float32Array, bytes: Uint8ClampedArray): void {
+  const scale = FULL_LEVEL;
+  for (let i = bytes.length - 1; i >= 0; i--) {
+    bytes[i] = scale * values[i];
+  }
 }
 
 function keptValues(
