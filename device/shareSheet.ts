@@ -13,7 +13,8 @@ async function shareAsFile({
   text,
 }: SharedText): Promise<void> {
   // The other app may read it after the sheet closes, so it is left to the cache.
-  const file = new File(Paths.cache, fileName);
+  // The library's own joining leaves [ and ] unescaped, which Android refuses.
+  const file = new File(Paths.cache.uri + encodeURIComponent(fileName));
   file.write(text);
   await shareAsync(file.uri, { dialogTitle: title, mimeType: 'text/plain' });
 }

@@ -6,6 +6,8 @@ import { NativeModules, Platform } from 'react-native';
 import 'react-native-url-polyfill/auto';
 import { nextTask } from './platform';
 
+const REFUSED_BY_JAVA_URI = /[\s"<>[\\\]^`{|}]/;
+
 export const ROOT = fs.mkdtempSync(`${tmpdir()}/phone-`);
 export const disk = { isFull: false, openHandles: 0 };
 
@@ -74,6 +76,9 @@ class FileSystemFile extends FileSystemPath {
   }
 
   write(text: string): void {
+    if (Platform.OS === 'android' && REFUSED_BY_JAVA_URI.test(this.uri)) {
+      throw new Error(`Illegal character in path: ${this.uri}`);
+    }
     claimSpace();
     fs.writeFileSync(fileURLToPath(this.uri), text);
   }
