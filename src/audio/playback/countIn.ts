@@ -1,3 +1,4 @@
+import { MIN_TEMPO_BPM } from '../../chart/limits';
 import { partAt } from '../../chart/lookups';
 import type { Chart } from '../../chart/types';
 import { lastIndexAtMost } from '../../common/numbers';
@@ -6,8 +7,8 @@ import { framesIn } from './samples';
 const DEFAULT_BEATS_PER_BAR = 4;
 /** A chord is often detected this much after the beat that it falls on. */
 const LATE_CHORD_MS = 120;
-/** A beat at 40 BPM. Anything longer is a gap in the pulse. */
-const LONGEST_BEAT_MS = 1500;
+/** Anything longer is a gap in the pulse. */
+const BEAT_AT_SLOWEST_TEMPO_MS = 60_000 / MIN_TEMPO_BPM;
 const BEATS_SAMPLED = 8;
 
 /** A time stretcher fades in, and would swallow a click at the very start. */
@@ -34,10 +35,10 @@ export function countInAt(chart: Chart, positionMs: number): CountIn | null {
   const gapsMs = ahead
     .slice(1)
     .map((timeMs, index) => timeMs - ahead[index])
-    .filter(gapMs => gapMs <= LONGEST_BEAT_MS);
+    .filter(gapMs => gapMs <= BEAT_AT_SLOWEST_TEMPO_MS);
   const beatMs = gapsMs.reduce((sum, gapMs) => sum + gapMs, 0) / gapsMs.length;
   const waitMs = ahead[0] - positionMs;
-  if (gapsMs.length === 0 || waitMs > LONGEST_BEAT_MS) {
+  if (gapsMs.length === 0 || waitMs > BEAT_AT_SLOWEST_TEMPO_MS) {
     return countInAtTempo(chart, positionMs);
   }
   const placesNearby = beatPlaces.slice(
