@@ -1,0 +1,1 @@
+"""Trains Chord Finder's model and exports it as ONNX."""

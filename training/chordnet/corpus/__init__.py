@@ -1,0 +1,1 @@
+"""Turns rendered and recorded audio into cached, labelled spectra."""

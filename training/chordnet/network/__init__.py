@@ -1,0 +1,1 @@
+"""The graph that ships: signal front end, harmony network and rhythm network."""

@@ -1,0 +1,1 @@
+"""Composes, arranges and renders songs whose labels are exact."""
