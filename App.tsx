@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useEffect, type ReactElement } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,8 +13,11 @@ import type { Services } from './src/services';
 import { ColorsContext, SCHEMES } from './src/theme/tokens';
 import { TypefacesProvider } from './src/theme/Typefaces';
 
+/** Android mounts the app again in each new activity, while an import or analysis lives on. */
+const storeFor = weakMapMemoize(createAppStore);
+
 export function App({ services }: { services: Services }): ReactElement {
-  const [store] = useState(() => createAppStore(services));
+  const store = storeFor(services);
   useEffect(() => {
     void store.dispatch(loadPrefs());
   }, [store]);

@@ -16,6 +16,8 @@ type ImportStage = 'idle' | 'picking' | 'copying';
 type Listing = { id: string; searchKey: string };
 
 type LibraryState = {
+  /** Start-up is over. It must not run again, as it would sweep an import's copy. */
+  isOpen: boolean;
   projects: Record<string, Project>;
   /** Newest first, with names prepared once so that a search only compares. */
   listings: Listing[];
@@ -32,6 +34,7 @@ const NOT_STARTED: Progress = { stage: 'Decoding', percent: 0 };
 const FINISHED: Progress = { stage: 'Key and tempo', percent: 100 };
 
 const initialState: LibraryState = {
+  isOpen: false,
   projects: {},
   listings: [],
   queue: [],
@@ -61,6 +64,9 @@ export const librarySlice = createSlice({
         payload.map(project => [project.id, project]),
       );
       state.listings = payload.map(listingOf);
+    },
+    libraryOpened(state) {
+      state.isOpen = true;
     },
     projectAdded(state, { payload }: PayloadAction<Project>) {
       const firstOlder = state.listings.findIndex(
@@ -135,6 +141,7 @@ export const librarySlice = createSlice({
 
 export const {
   projectsLoaded,
+  libraryOpened,
   projectAdded,
   projectChanged,
   projectRemoved,

@@ -2,7 +2,7 @@
 import type { AppThunk } from '../app/store';
 import type { Files } from '../services/files';
 import { attempt } from './failures';
-import { projectsLoaded } from './librarySlice';
+import { libraryOpened, projectsLoaded } from './librarySlice';
 import { adoptAudio } from './newProject';
 import { commitChanges } from './saving';
 import { migrate, schemaVersionOf } from './storage/migrate';
@@ -47,6 +47,7 @@ export function openLibrary(): AppThunk<Promise<void>> {
         }
       }),
     );
+    dispatch(libraryOpened());
   };
 }
 

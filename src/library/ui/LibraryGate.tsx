@@ -4,7 +4,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useAppDispatch } from '../../app/hooks';
+import { useAppDispatch, useAppSelector } from '../../app/hooks';
 import { messageOf } from '../../common/errors';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -13,54 +13,40 @@ import { Text } from '../../ui/Text';
 import { openLibrary } from '../openLibrary';
 import { FailureBanner } from './FailureBanner';
 
-type Opening =
-  | { state: 'opening' }
-  | { state: 'open' }
-  | { state: 'failed'; reason: string };
-
 /** Holds the screens back until start-up recovery is over, so that nothing races with it. */
 export function LibraryGate({ children }: PropsWithChildren): ReactElement {
   const dispatch = useAppDispatch();
-  const [opening, setOpening] = useState<Opening>({ state: 'opening' });
+  const isOpen = useAppSelector(state => state.library.isOpen);
+  const [failure, setFailure] = useState<string | null>(null);
 
   useEffect(() => {
-    if (opening.state === 'opening') {
-      dispatch(openLibrary()).then(
-        () => setOpening({ state: 'open' }),
-        error => setOpening({ state: 'failed', reason: messageOf(error) }),
-      );
+    if (!isOpen && failure === null) {
+      dispatch(openLibrary()).catch(error => setFailure(messageOf(error)));
     }
-  }, [dispatch, opening]);
+  }, [dispatch, failure, isOpen]);
 
-  switch (opening.state) {
-    case 'opening':
-      return (
-        <Screen>
-          <Notice title="Chord Finder" message="Opening your library…" />
-        </Screen>
-      );
-    case 'failed':
-      return (
-        <Screen>
-          <Notice
-            title="Your library couldn't be opened"
-            message={opening.reason}
-          >
-            <Text>Nothing has been deleted.</Text>
-            <Button
-              kind="primary"
-              label="Try again"
-              onPress={() => setOpening({ state: 'opening' })}
-            />
-          </Notice>
-        </Screen>
-      );
-    case 'open':
-      return (
-        <>
-          {children}
-          <FailureBanner />
-        </>
-      );
+  if (isOpen) {
+    return (
+      <>
+        {children}
+        <FailureBanner />
+      </>
+    );
   }
+  return (
+    <Screen>
+      {failure === null ? (
+        <Notice title="Chord Finder" message="Opening your library…" />
+      ) : (
+        <Notice title="Your library couldn't be opened" message={failure}>
+          <Text>Nothing has been deleted.</Text>
+          <Button
+            kind="primary"
+            label="Try again"
+            onPress={() => setFailure(null)}
+          />
+        </Notice>
+      )}
+    </Screen>
+  );
 }
