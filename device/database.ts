@@ -12,6 +12,8 @@ export function createDatabase(): Database {
     if (!connection) {
       connection = open({ name: 'library.sqlite', location: FOLDER });
       connection.execute('PRAGMA foreign_keys = ON');
+      // Before Android 13 SQLite finds no temporary folder, and a large change fails.
+      connection.execute('PRAGMA temp_store = MEMORY');
     }
     return connection;
   }

@@ -33,6 +33,13 @@ test('foreign keys are on', async () => {
   );
 });
 
+test('temporary data stays in memory', async () => {
+  const MEMORY = 2;
+  expect(await database.query('PRAGMA temp_store')).toEqual([
+    { temp_store: MEMORY },
+  ]);
+});
+
 test('a statement with an empty list of parameters still runs', async () => {
   await database.batch([
     ...SCHEMA,
