@@ -37,7 +37,8 @@ export function RecordScreen({
           <TakeButtons take={take} state={state} />
         </>
       )}
-      {wantsToLeave && (
+      {/* iOS never shows a dialog that opens while another is still up. */}
+      {wantsToLeave && isUnderWay(state) && (
         <LeaveDialog onStop={take.stop} onStay={() => setWantsToLeave(false)} />
       )}
       {state.phase === 'naming' && (
