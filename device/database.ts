@@ -1,16 +1,22 @@
-import { open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
+import {
+  NitroSQLite,
+  open,
+  type NitroSQLiteConnection,
+} from 'react-native-nitro-sqlite';
 import type { Database, SqlRow } from '../src/services/database';
 import { throwNativeError } from './nativeError';
 
 /** Android's backup rules name this folder. */
 const FOLDER = 'database';
+const NAME = 'library.sqlite';
 
 export function createDatabase(): Database {
   let connection: NitroSQLiteConnection | undefined;
 
   function connect(): NitroSQLiteConnection {
     if (!connection) {
-      connection = open({ name: 'library.sqlite', location: FOLDER });
+      closeLeftover();
+      connection = open({ name: NAME, location: FOLDER });
       connection.execute('PRAGMA foreign_keys = ON');
       // Before Android 13 SQLite finds no temporary folder, and a large change fails.
       connection.execute('PRAGMA temp_store = MEMORY');
@@ -37,4 +43,13 @@ export function createDatabase(): Database {
       await connect().executeBatchAsync(commands).catch(throwNativeError);
     },
   };
+}
+
+/** The native connection outlives a reload from Metro, and blocks the next `open`. */
+function closeLeftover(): void {
+  try {
+    NitroSQLite.native.close(NAME);
+  } catch {
+    // None was open.
+  }
 }

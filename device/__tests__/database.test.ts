@@ -12,11 +12,12 @@ const addSong = (id: number, name: string | null) => ({
 
 let database: Database;
 
-// The library opens a name once for each launch.
-beforeEach(() => {
+function loadJavaScript(): void {
   jest.resetModules();
   database = require('../database').createDatabase();
-});
+}
+
+beforeEach(loadJavaScript);
 
 test('calls made together share one connection and keep their order', async () => {
   const [, rows] = await Promise.all([
@@ -67,5 +68,11 @@ test('a database that will not open rejects, and the next call tries again', asy
     throw new Error('unable to open database file');
   });
   await expect(database.query('SELECT 1')).rejects.toThrow('unable to open');
+  expect(await database.query('SELECT 1 AS one')).toEqual([{ one: 1 }]);
+});
+
+test('it opens again after Metro reloads the app', async () => {
+  await database.query('SELECT 1');
+  loadJavaScript();
   expect(await database.query('SELECT 1 AS one')).toEqual([{ one: 1 }]);
 });

@@ -9,9 +9,15 @@ type Command = { query: string; params?: SqlValue[] | SqlValue[][] };
 
 let sqlJs: SqlJsStatic;
 let connection: Database;
+/** Static in C++, so it outlives the JavaScript runtime. */
+let isOpen: boolean;
 
 beforeAll(async () => {
   sqlJs = await initSqlJs();
+});
+
+beforeEach(() => {
+  isOpen = false;
 });
 
 function execute(_name: string, sql: string, params?: SqlValue[]): object {
@@ -27,8 +33,18 @@ function runsOf({ params }: Command): unknown[] {
 
 export const mockSqlite = {
   open: jest.fn(() => {
+    if (isOpen) {
+      throw new Error('Database is already open.');
+    }
+    isOpen = true;
     connection = new sqlJs.Database();
   }),
+  close(): void {
+    if (!isOpen) {
+      throw new Error('Database is not open');
+    }
+    isOpen = false;
+  },
   execute,
   executeAsync: async (...call: Parameters<typeof execute>) => execute(...call),
   async executeBatchAsync(_name: string, commands: Command[]): Promise<void> {
