@@ -15,7 +15,7 @@ from chordnet.corpus import guitarset, labelled_folder
 from chordnet.corpus.clip import save_clip
 from chordnet.corpus.labelled_folder import Row, read_manifest, read_spans, write_manifest
 from chordnet.music import Annotation
-from chordnet.synthesis.song import make_song
+from chordnet.synthesis.song import EVERYDAY_ENSEMBLES, make_song
 
 HELD_OUT_ARTISTS = ("Hussalonia", "Josh Woodward", "Karissa Hobbs", "Jason Shaw", "Komiku",
                     "Anonymous for Good Reasons", "Beat Mekanik")  # fmt: skip
@@ -49,7 +49,7 @@ def set_songs_aside(data: Path, folder: Path) -> None:
 
 def generate_song(data: Path, seed: int, path: Path) -> Row:
     random = seeded(seed, path.name)
-    stems, annotation = make_song(random, data)
+    stems, annotation = make_song(random, data, EVERYDAY_ENSEMBLES)
     mix = np.sum([stem * random.uniform(0.5, 1) for stem in stems.values()], 0)
     save_recording(path, mix, annotation)
     for suffix, spans in ((".lab", annotation.written), (".performed.lab", annotation.played)):

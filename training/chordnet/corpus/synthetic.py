@@ -5,7 +5,7 @@ from pathlib import Path
 
 from chordnet.chance import Random, seeded
 from chordnet.corpus.clip import save_clip
-from chordnet.synthesis.song import make_song
+from chordnet.synthesis.song import Ensembles, make_song
 
 
 def mistuning(random: Random, stems: Iterable[str]) -> dict[str, float]:
@@ -14,7 +14,7 @@ def mistuning(random: Random, stems: Iterable[str]) -> dict[str, float]:
     return {stem: random.normal(shared, 4) for stem in stems}
 
 
-def cache_song(data: Path, seed: int, path: Path) -> None:
+def cache_song(data: Path, seed: int, line_ups: Ensembles, path: Path) -> None:
     random = seeded(seed, path.stem)
-    stems, annotation = make_song(random, data)
+    stems, annotation = make_song(random, data, line_ups)
     save_clip(path, stems, annotation, mistuning(random, stems))

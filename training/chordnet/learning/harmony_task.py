@@ -13,6 +13,7 @@ from chordnet.learning.mixing import (
     draw_gains,
     haze,
     interfere,
+    looped_power,
     mistune,
     record,
     stem_powers,
@@ -80,7 +81,9 @@ def example(
     times = np.concatenate(pieces)
     gains = draw_gains(random, clip)
     labels = clip.labels[times].astype(np.int64)
-    if "bass" in gains and random.random() < 0.2:
+    if "bass" in clip.pitches.keys() - gains.keys():
+        labels[:, [Label.TONES, Label.BASS]] = UNKNOWN
+    if "bass" in gains and random.random() < 0.12:
         # A sparse verse: the bass and the tune carry the harmony almost alone.
         faint = 10 ** random.uniform(-2.5, -0.5)
         gains |= {stem: faint * gains[stem] for stem in ("chords", "backing") if stem in gains}
@@ -97,33 +100,43 @@ def example(
         edges = edges[:0]
     for part in zip(np.split(power, edges), np.split(labels, edges), strict=True):
         transpose(*part, int(random.integers(-2, 3)))
-    if random.random() < 0.06:
+    if random.random() < 0.09:
         edge = int(random.integers(frames))
         pause = slice(edge) if random.random() < 0.5 else slice(edge, None)
-        power[pause], labels[pause] = 0, SILENT_LABELS
+        talk = looped_power(random, noise.pitches["noise"], frames) * pick(random, (0, 0.1, 1, 4))
+        power[pause], labels[pause] = talk[pause], SILENT_LABELS
     changes = np.zeros(frames, np.float32)
     changes[chord_starts(labels)] = 1
     changes = np.minimum(1, np.convolve(changes, CHANGE_SHAPE, "same"))
     return record(random, power, noise.pitches["noise"]), labels, changes
 
 
+def surprise(logits: Tensor, labels: Tensor, label: Label) -> Tensor:
+    return -logits.log_softmax(2).gather(2, labels[..., label, None].clamp(min=0))[..., 0]
+
+
+def chord_loss(logits: Tensor, labels: Tensor) -> Tensor:
+    either = torch.logaddexp(
+        -surprise(logits, labels, Label.CLASS), -surprise(logits, labels, Label.OTHER_CLASS)
+    )
+    return ((labels[..., Label.CLASS] != UNKNOWN) * (np.log(2) - either)).mean()
+
+
+def second_opinion_loss(network: nn.Module, batch: list[Tensor]) -> Tensor:
+    magnitude, labels, _ = batch
+    return chord_loss(network(magnitude), labels)
+
+
 def loss(network: nn.Module, batch: list[Tensor]) -> Tensor:
     magnitude, labels, changes = batch
     heard = network(magnitude)
-    known, targets = labels != UNKNOWN, labels.clamp(min=0)
-
-    def surprise(logits: Tensor, label: Label) -> Tensor:
-        return -logits.log_softmax(2).gather(2, targets[..., label, None])[..., 0]
-
-    either = torch.logaddexp(
-        -surprise(heard.chords, Label.CLASS), -surprise(heard.chords, Label.OTHER_CLASS)
-    )
-    tone_targets = (targets[..., Label.TONES, None] >> torch.arange(12) & 1).float()
+    known = labels != UNKNOWN
+    tone_targets = (labels[..., Label.TONES, None] >> torch.arange(12) & 1).float()
     tones = functional.binary_cross_entropy_with_logits(heard.tones, tone_targets, reduction="none")
     change = functional.binary_cross_entropy_with_logits(heard.change, changes, reduction="none")
-    return (
-        known[..., Label.CLASS] * (np.log(2) - either)
-        + known[..., Label.TONES] * (0.4 * tones.sum(2) + 1.5 * change)
-        + known[..., Label.BASS] * 0.45 * surprise(heard.bass, Label.BASS)
-        + known[..., Label.KEY] * 0.2 * surprise(heard.key, Label.KEY)
-    ).mean()
+    details = (
+        known[..., Label.TONES] * (0.4 * tones.sum(2) + 1.5 * change)
+        + known[..., Label.BASS] * 0.45 * surprise(heard.bass, labels, Label.BASS)
+        + known[..., Label.KEY] * 0.2 * surprise(heard.key, labels, Label.KEY)
+    )
+    return chord_loss(heard.chords, labels) + details.mean()

@@ -16,14 +16,15 @@ from chordnet.chance import Random, pick, pick_weighted, seeded
 from chordnet.corpus.clip import Clip, load_clips
 from chordnet.learning import harmony_task, rhythm_task
 from chordnet.learning.optimiser import optimisers
-from chordnet.learning.validation import score_harmony, score_rhythm
+from chordnet.learning.validation import score_harmony, score_rhythm, score_second_opinion
 from chordnet.network.harmony import HarmonyNetwork
 from chordnet.network.rhythm import RhythmNetwork
+from chordnet.network.second_opinion import SecondOpinion
 
 BATCH_FRAMES = 1536
 EXAMPLE_FRAMES = {24: 0.5, 96: 2.0, 128: 3.0, 192: 3.0, 256: 2.0}
 WARM_UP_STEPS = 60
-REPORT_STEPS = 500
+REPORT_STEPS = 1500
 
 
 @dataclass(frozen=True)
@@ -35,6 +36,9 @@ class Task:
 
 
 HARMONY = Task(HarmonyNetwork, harmony_task.example, harmony_task.loss, score_harmony)
+SECOND_OPINION = Task(
+    SecondOpinion, harmony_task.example, harmony_task.second_opinion_loss, score_second_opinion
+)
 RHYTHM = Task(RhythmNetwork, rhythm_task.example, rhythm_task.loss, score_rhythm)
 
 

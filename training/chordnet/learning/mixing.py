@@ -12,11 +12,11 @@ from chordnet.network.front_end import BINS_PER_SEMITONE, SEMITONES
 STEM_LEVELS = {
     "chords": (1.0, -3, 2),
     "backing": (1.0, -9, 2),
-    "bass": (1.0, -7, 7),
+    "bass": (0.9, -7, 9),
     "drums": (0.8, -10, 7),
     "lead": (0.65, -6, 9),
     "mix": (1.0, 0, 0),
-    "overdub": (0.6, -12, 0),
+    "overdub": (0.65, -10, 2),
     "noise": (1.0, 0, 0),
 }
 
@@ -104,13 +104,13 @@ def haze(random: Random, power: Floats) -> Floats:
     return np.abs(blurred) * uniform_filter(grain, (1, 2)) * 10 ** random.uniform(-1.5, 0.15)
 
 
-def background(random: Random, noise: Integers, length: int) -> Floats:
-    times = (int(random.integers(len(noise))) + np.arange(length)) % len(noise)
-    gain = 10 ** (random.uniform(-45, -4) / 10) if random.random() < 0.45 else 0.0
-    return POWER_OF_CODE.take(noise[times]) * gain
+def looped_power(random: Random, spectrum: Integers, length: int) -> Floats:
+    times = (int(random.integers(len(spectrum))) + np.arange(length)) % len(spectrum)
+    return POWER_OF_CODE.take(spectrum[times])
 
 
 def record(random: Random, power: Floats, noise: Integers) -> Floats:
     """The magnitudes that a microphone in a noisy room gives for this sound."""
-    heard = power + background(random, noise, len(power))
+    gain = 10 ** (random.uniform(-40, 0) / 10) if random.random() < 0.45 else 0.0
+    heard = power + gain * looped_power(random, noise, len(power))
     return np.sqrt(heard * microphone(random, power.shape[1]))

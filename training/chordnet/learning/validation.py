@@ -14,14 +14,21 @@ def magnitudes(codes: Integers) -> Tensor:
     return torch.from_numpy(np.sqrt(POWER_OF_CODE[codes]))[None]
 
 
+def chord_accuracy(logits: Tensor, labels: Integers) -> float:
+    classes = labels[:, Label.CLASS]
+    scored = (classes != UNKNOWN) & (classes == labels[:, Label.OTHER_CLASS])
+    return (best_path(logits[0].log_softmax(1).numpy()) == classes)[scored].mean()
+
+
+def score_second_opinion(network: nn.Module, clip: Clip) -> dict[str, float]:
+    return {"chords": chord_accuracy(network(magnitudes(clip.pitches["mix"])), clip.labels)}
+
+
 def score_harmony(network: nn.Module, clip: Clip) -> dict[str, float]:
     labels = clip.labels[: len(clip.labels) // 2 * 2]
     heard = network(magnitudes(clip.pitches["mix"][: len(labels)]))
-    classes, tones = labels[:, Label.CLASS], labels[:, Label.TONES]
-    scored = (classes != UNKNOWN) & (classes == labels[:, Label.OTHER_CLASS])
-    scores = {
-        "chords": (best_path(heard.chords[0].log_softmax(1).numpy()) == classes)[scored].mean()
-    }
+    tones = labels[:, Label.TONES]
+    scores = {"chords": chord_accuracy(heard.chords, labels)}
     if tones.max() != UNKNOWN:
         heard_tones = (heard.tones[0].numpy() > 0) @ (1 << np.arange(12))
         scores["tones"] = (heard_tones == tones)[tones != UNKNOWN].mean()

@@ -1,1 +1,1 @@
-"""The graph that ships: signal front end, harmony network and rhythm network."""
+"""The signal front end, the networks, and the graph that ships."""

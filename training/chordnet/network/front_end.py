@@ -127,11 +127,13 @@ class FrontEnd(nn.Module):
         )
 
 
+def smoothed(values: Tensor, reach: int) -> Tensor:
+    return functional.avg_pool1d(values, 2 * reach + 1, 1, reach, count_include_pad=False)
+
+
 def local_level(magnitude: Tensor, reach: int) -> Tensor:
     """Mean of [batch, time, bins] over all bins and `reach` times each side, as a divisor."""
-    level = magnitude.mean(2)[:, None]
-    level = functional.avg_pool1d(level, 2 * reach + 1, 1, reach, count_include_pad=False)
-    return level.transpose(1, 2) + 1e-7
+    return smoothed(magnitude.mean(2)[:, None], reach).transpose(1, 2) + 1e-7
 
 
 def tuning_phasor(pitch_magnitude: Tensor) -> Tensor:

@@ -1,7 +1,9 @@
 """Line-ups that share a sheet out among their players."""
 
+from collections.abc import Callable
+
 from chordnet.chance import Random, pick, pick_weighted
-from chordnet.synthesis import guitar, keyboard
+from chordnet.synthesis import guitar, keyboard, riffs
 from chordnet.synthesis.instruments import (
     BASSES,
     CHIMES,
@@ -14,13 +16,15 @@ from chordnet.synthesis.instruments import (
     Modelled,
     Part,
     Sound,
+    Sounds,
 )
 from chordnet.synthesis.melody import in_thirds, melody
 from chordnet.synthesis.midi import groove_tracks
-from chordnet.synthesis.rhythm_section import bass_line, drum_part
-from chordnet.synthesis.score import Pulse, Sheet
+from chordnet.synthesis.rhythm_section import KICKS, bass_line, drum_part
+from chordnet.synthesis.score import Note, Pulse, Sheet
 
-BAND_PLAYERS = {
+Players = dict[tuple[Callable[[Random, Sheet, Pulse], list[Note]], Sounds], float]
+BAND_PLAYERS: Players = {
     (guitar.strumming, GUITARS): 4.0,
     (guitar.strumming, LOUD_GUITARS): 1.5,
     (guitar.power_chords, LOUD_GUITARS): 1.7,
@@ -30,6 +34,13 @@ BAND_PLAYERS = {
     (keyboard.block_chords, PADS): 0.8,
     (keyboard.arpeggio, CHIMES): 1.7,
     (keyboard.pad, PADS): 3.0,
+}
+RIFF_PLAYERS: Players = {
+    (riffs.guitar_riff, LOUD_GUITARS): 2.0,
+    (riffs.guitar_riff, GUITARS + CHIMES): 2.0,
+    (riffs.ringing_strings, GUITARS): 2.5,
+    (riffs.ringing_strings, LOUD_GUITARS + PADS + PIANOS): 1.5,
+    (guitar.power_chords, LOUD_GUITARS): 2.0,
 }
 SOLO_GUITAR_STYLES = {
     guitar.strumming: 4.0,
@@ -65,6 +76,20 @@ def band(random: Random, sheet: Sheet, pulse: Pulse) -> list[Part]:
         player, sounds = pick_weighted(random, BAND_PLAYERS)
         parts.append(Part(stem, pick(random, sounds), player(random, sheet, pulse)))
     return parts
+
+
+def riff_band(random: Random, sheet: Sheet, pulse: Pulse) -> list[Part]:
+    bass, drums = rhythm_parts(random, sheet, pulse)
+    if random.random() < 0.55:
+        bass = bass._replace(notes=riffs.bass_riff(random, sheet, pulse))
+    parts = [bass, drums]
+    if random.random() < 0.6:
+        kicks = [note for note in drums.notes if note.pitch in KICKS]
+        parts.append(Part("drums", Modelled.KICK, kicks))
+    for stem, players in (("chords", RIFF_PLAYERS), ("backing", BAND_PLAYERS)):
+        player, sounds = pick_weighted(random, players)
+        parts.append(Part(stem, pick(random, sounds), player(random, sheet, pulse)))
+    return parts if random.random() < 0.7 else parts[:-1]
 
 
 def groove_band(random: Random, sheet: Sheet, pulse: Pulse) -> list[Part]:

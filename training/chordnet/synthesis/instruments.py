@@ -7,7 +7,7 @@ from typing import NamedTuple
 from chordnet.audio import Floats, unit_level
 from chordnet.chance import Random
 from chordnet.synthesis.effects import chorus, overdrive, reverberate
-from chordnet.synthesis.oscillators import pluck, sing
+from chordnet.synthesis.oscillators import pluck, sing, thump
 from chordnet.synthesis.sampler import DRUM_BANK, shared_sampler
 from chordnet.synthesis.score import Note, Pulse
 
@@ -16,6 +16,7 @@ class Modelled(Enum):
     STRING = auto()
     SINGER = auto()
     AMPLIFIED_GUITAR = auto()
+    KICK = auto()
 
 
 # A number is a General MIDI program, counted from 0. Repeats make a sound likelier.
@@ -48,6 +49,8 @@ def play(random: Random, part: Part, pulse: Pulse, samples: int) -> Floats:
             return pluck(random, notes, samples)
         case Modelled.SINGER:
             return sing(random, notes, samples)
+        case Modelled.KICK:
+            return thump(random, notes, samples)
         case Modelled.AMPLIFIED_GUITAR:
             clean = shared_sampler().play(random, notes, samples, int(random.integers(25, 28)))
             return overdrive(random, clean, 10 ** random.uniform(-0.1, 1.2))

@@ -1,4 +1,4 @@
-"""Sounds that soundfonts lack: a singer who glides and wavers, and strings of any timbre."""
+"""Sounds that soundfonts lack: a gliding singer, strings of any timbre and a pitched kick."""
 
 import numpy as np
 from scipy.ndimage import gaussian_filter1d
@@ -64,6 +64,19 @@ def pluck(random: Random, notes: list[Note], samples: int) -> Floats:
             sound[-release:] *= np.linspace(1, 0, release)
             start = min(samples, sample_count(note.start))
             signal[start : start + len(sound)] += sound
+    return signal[:samples]
+
+
+def thump(random: Random, notes: list[Note], samples: int) -> Floats:
+    """A produced kick drum, which falls to a pitch and rings there like a bass note."""
+    age = np.arange(sample_count(1)) / SAMPLE_RATE
+    sweep = 1 + random.uniform(0.5, 3) * np.exp(-age / random.uniform(0.015, 0.09))
+    turns = 2 * np.pi * np.cumsum(random.uniform(40, 75) * sweep) / SAMPLE_RATE
+    sound = np.sin(turns) * np.exp(-age / random.uniform(0.04, 0.2))
+    signal = np.zeros(samples + len(age), np.float32)
+    for note in notes:
+        start = min(samples, sample_count(note.start))
+        signal[start : start + len(age)] = note.velocity * sound
     return signal[:samples]
 
 

@@ -95,9 +95,13 @@ def even_pattern(beats_per_bar: int, division: float) -> list[float]:
     return np.arange(0, beats_per_bar, 1 / division).tolist()
 
 
+def pattern_beats(sheet: Sheet, pattern: list[float]) -> int:
+    return (int(pattern[-1]) // sheet.beats_per_bar + 1) * sheet.beats_per_bar
+
+
 def strokes(random: Random, sheet: Sheet, pattern: list[float]) -> list[Stroke]:
     """Repeats a pattern through the sheet, adding an attack where a chord would lack one."""
-    period = (int(pattern[-1]) // sheet.beats_per_bar + 1) * sheet.beats_per_bar
+    period = pattern_beats(sheet, pattern)
     accents = {place: random.uniform(0.55, 0.85) + 0.15 * (place % 1 == 0) for place in pattern}
     attacks = {
         first + place: accents[place] * random.uniform(0.9, 1.1)

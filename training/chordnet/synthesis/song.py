@@ -1,5 +1,6 @@
 """Makes one random song: its stems and its exact annotation."""
 
+from collections.abc import Callable
 from dataclasses import replace
 from pathlib import Path
 
@@ -17,17 +18,19 @@ from chordnet.synthesis.score import Pulse, Sheet
 
 SONG_SECONDS = 32
 POP909_SHARE = 0.08
-ENSEMBLES = {
+Ensembles = dict[Callable[[Random, Sheet, Pulse], list[Part]], float]
+EVERYDAY_ENSEMBLES: Ensembles = {
     ensembles.band: 38.0,
     ensembles.groove_band: 24.0,
     ensembles.guitarist: 20.0,
     ensembles.pianist: 5.0,
     ensembles.beginner: 22.0,
 }
+RIFF_ENSEMBLES: Ensembles = {ensembles.riff_band: 1.0}
 
 
-def arrange(random: Random, scores: Path) -> tuple[Sheet, Pulse, list[Part]]:
-    ensemble = pick_weighted(random, ENSEMBLES)
+def arrange(random: Random, scores: Path, line_ups: Ensembles) -> tuple[Sheet, Pulse, list[Part]]:
+    ensemble = pick_weighted(random, line_ups)
     plain = ensemble is ensembles.beginner
     free_rhythm = not plain and ensemble is not ensembles.groove_band
     tempo = random.uniform(56, 200) if plain else float(np.exp(random.triangular(4.0, 4.75, 5.42)))
@@ -61,9 +64,14 @@ def as_played(span: Span, parts: list[Part]) -> Span:
     return replace(span, chord=replace(span.chord, intervals=intervals))
 
 
-def make_song(random: Random, data: Path) -> tuple[dict[str, Floats], Annotation]:
+def make_song(
+    random: Random, data: Path, line_ups: Ensembles
+) -> tuple[dict[str, Floats], Annotation]:
     bars_known = random.random() > POP909_SHARE
-    sheet, pulse, parts = (arrange if bars_known else arrange_pop909)(random, data / "scores")
+    scores = data / "scores"
+    sheet, pulse, parts = (
+        arrange(random, scores, line_ups) if bars_known else arrange_pop909(random, scores)
+    )
     first, last = float(pulse.seconds(0)), float(pulse.seconds(sheet.beats))
     seconds = last + pick(random, (0.1, 0.1, 1.5, 3))
 
