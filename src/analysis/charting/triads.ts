@@ -1,4 +1,5 @@
 /** Smooths the model's 25 classes into runs. */
+import { LONGEST_BEAT_MS } from '../../chart/limits';
 import type { Key } from '../../theory/types';
 import {
   CLASS_COUNT,
@@ -16,7 +17,6 @@ import { cheapestRuns, type Run } from './viterbi';
 
 /** A chord with this share of a piece, or more, is not rare in it. */
 const COMMON_SHARE = 0.1;
-const LONGEST_BEAT_MS = 2000;
 
 function smooth(
   hearing: Hearing,
