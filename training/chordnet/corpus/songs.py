@@ -2,6 +2,8 @@
 
 from pathlib import Path
 
+import torch
+
 from chordnet.audio import Floats, read_audio
 from chordnet.chance import Random, seeded
 from chordnet.corpus.clip import save_clip
@@ -31,10 +33,10 @@ def overdub(random: Random, data: Path, annotation: Annotation, samples: int) ->
 def cache_real_song(data: Path, seed: int, teachers: Teachers, folder: Path, name: str) -> None:
     random = seeded(seed, name)
     signal = read_audio(data / "songs" / f"{name}.ogg")
-    cents = tuning_cents(teachers.model, signal)
-    labels = label_song(
-        teachers, signal, cents, read_spans(data / "songs" / f"{name}.chordino.lab")
-    )
+    chordino = read_spans(data / "songs" / f"{name}.chordino.lab")
+    with torch.no_grad():
+        cents = tuning_cents(teachers.model, signal)
+        labels = label_song(teachers, signal, cents, chordino)
     if sum(span.end - span.start for span in labels.written) < LEAST_LABELLED_SECONDS:
         return
     for count, semitones in enumerate(CACHED_SEMITONES):

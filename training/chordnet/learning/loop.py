@@ -44,19 +44,19 @@ RHYTHM = Task(RhythmNetwork, rhythm_task.example, rhythm_task.loss, score_rhythm
 
 @dataclass(frozen=True)
 class Round:
-    """`shares` weighs the folders of cached clips; `after` names the round to start from."""
+    """`shares` weighs the folders of cached clips; `after` is the round to start from."""
 
     name: str
     task: Task
     shares: dict[str, float]
     steps: int
     learning_rate: float
-    after: str | None = None
+    after: "Round | None" = None
 
 
-def load_network(task: Task, work: Path, name: str) -> nn.Module:
-    network = task.network()
-    network.load_state_dict(torch.load(work / f"{name}.pt"))
+def load_network(work: Path, plan: Round) -> nn.Module:
+    network = plan.task.network()
+    network.load_state_dict(torch.load(work / f"{plan.name}.pt"))
     return network
 
 
@@ -86,7 +86,7 @@ def held_out_report(task: Task, network: nn.Module, work: Path) -> str:
 
 def train(work: Path, seed: int, plan: Round) -> None:
     torch.manual_seed(seed)
-    network = load_network(plan.task, work, plan.after) if plan.after else plan.task.network()
+    network = load_network(work, plan.after) if plan.after else plan.task.network()
     average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.99))
     steppers = optimisers(network)
     stream = batches(seeded(seed, plan.name), plan, work)

@@ -48,9 +48,9 @@ class ChordModel(nn.Module):
         )
 
 
-def export(harmony: HarmonyNetwork, rhythm: RhythmNetwork, path: Path) -> None:
+def export(model: ChordModel, path: Path) -> None:
     torch.onnx.export(
-        ChordModel(harmony, rhythm).eval(),
+        model.eval(),
         (torch.zeros(2, 64 * FRAME_SAMPLES), torch.zeros(1)),
         path,
         dynamo=False,
