@@ -33,6 +33,7 @@ module.exports = {
     'import/no-cycle': ['error', { ignoreExternal: true }],
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['src/**', 'device/**', 'App.tsx', 'index.js'],
       excludedFiles: ['**/__tests__/**'],

@@ -2,13 +2,7 @@
 import type { Segment } from '../../chart/types';
 import { sameChord } from '../../theory/chords';
 import type { Chord } from '../../theory/types';
-import {
-  CLASS_COUNT,
-  COST_PER_NAT,
-  NO_CHORD,
-  type Hearing,
-  type Span,
-} from '../frames';
+import { CLASS_COUNT, COST_PER_NAT, NO_CHORD, type Hearing } from '../frames';
 import { columnMeans, meanChromaOf } from './tracks';
 import { weighQualities, type ChordRun } from './qualities';
 import type { Settings } from './settings';
