@@ -1,6 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { FONT_FILES } from '../../src/theme/fontFiles';
+import { PictureViewContext } from '../../src/ui/Drawing';
+import { RasterPictureView } from './RasterPictureView';
 import { createBrowserServices } from './services';
 
 await Promise.all(
@@ -10,5 +12,7 @@ await Promise.all(
 );
 
 createRoot(document.getElementById('root')!).render(
-  <App services={createBrowserServices()} />,
+  <PictureViewContext value={RasterPictureView}>
+    <App services={createBrowserServices()} />
+  </PictureViewContext>,
 );

@@ -5,6 +5,7 @@ import {
   type SkCanvas,
   type SkFont,
   type SkPaint,
+  type SkTextBlob,
 } from '@shopify/react-native-skia';
 import { textRuns } from '../theme/textRuns';
 import { useTypefaces, type Typefaces } from '../theme/Typefaces';
@@ -27,8 +28,9 @@ export type Lettering = {
 };
 
 /** Offsets and widths are in ems. */
+type Run = { text: string; face: keyof Typefaces; offset: number };
 type Line = {
-  runs: { text: string; face: keyof Typefaces; offset: number }[];
+  runs: Run[];
   width: number;
   hasGlyphs: boolean;
 };
@@ -48,6 +50,7 @@ export function useLettering(): Lettering | null {
 function createLettering(typefaces: Typefaces): Lettering {
   const fonts: Record<string, SkFont> = {};
   const lines: Record<string, Line> = {};
+  const blobs: Record<string, SkTextBlob> = {};
 
   function makeFont(face: keyof Typefaces, size: number): SkFont {
     const font = Skia.Font(typefaces[face], size);
@@ -80,17 +83,23 @@ function createLettering(typefaces: Typefaces): Lettering {
     return (lines[`${face} ${text}`] ??= measure(text, face));
   }
 
+  function blobOf({ text, face }: Run, size: number): SkTextBlob {
+    return (blobs[`${face} ${size} ${text}`] ??= Skia.TextBlob.MakeFromText(
+      text,
+      fontOf(face, size),
+    ));
+  }
+
   return {
     widthOf: (text, type) => lineOf(text, type).width * type.size,
     hasGlyphs: (text, type) => lineOf(text, type).hasGlyphs,
     draw(canvas, text, type, x, baseline, paint) {
       for (const run of lineOf(text, type).runs) {
-        canvas.drawText(
-          run.text,
+        canvas.drawTextBlob(
+          blobOf(run, type.size),
           x + run.offset * type.size,
           baseline,
           paint,
-          fontOf(run.face, type.size),
         );
       }
     },

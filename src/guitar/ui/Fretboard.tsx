@@ -1,6 +1,6 @@
-import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Drawing } from '../../ui/Drawing';
 import { spokenShape } from '../describeShape';
 import { FRETBOARD_SIZE } from '../drawFretboard';
 import type { Shape } from '../shapes';
@@ -16,14 +16,19 @@ function LiveFretboard({ shape, width, leftHanded }: Props): ReactElement {
       role="img"
       aria-label={shape ? spokenShape(shape) : 'No shape'}
     >
-      <Canvas style={{ width, height: width }}>
-        <Group transform={[{ scale: width / FRETBOARD_SIZE }]}>
-          {picture && <Picture picture={picture} />}
-        </Group>
-      </Canvas>
+      <Drawing
+        width={width}
+        height={width}
+        draw={canvas => {
+          if (picture) {
+            canvas.scale(width / FRETBOARD_SIZE, width / FRETBOARD_SIZE);
+            canvas.drawPicture(picture);
+          }
+        }}
+      />
     </View>
   );
 }
 
-/** A square diagram that changes with the music. Mounting it costs a GPU context. */
+/** A square diagram that changes with the music. Mounting it costs a GPU surface. */
 export const Fretboard = memo(LiveFretboard);

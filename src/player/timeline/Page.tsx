@@ -1,10 +1,4 @@
-import {
-  Canvas,
-  Picture,
-  Skia,
-  type SkPicture,
-} from '@shopify/react-native-skia';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -13,15 +7,13 @@ import Animated, {
 import { useAppSelector } from '../../app/hooks';
 import { segmentAt } from '../../chart/lookups';
 import { useColors } from '../../theme/tokens';
+import { Drawing } from '../../ui/Drawing';
 import { useLettering } from '../lettering';
 import { useAtPosition } from '../playerContext';
 import { selectShift, selectShownChart, selectShownLoop } from '../selectors';
 import { drawRow, type Scene } from './drawRow';
-import { ROW_DP, rowStartMs, STRIP_DP, type Grid } from './grid';
+import { GUTTER_DP, ROW_DP, rowStartMs, STRIP_DP, type Grid } from './grid';
 import { createPen } from './pen';
-
-/** The canvas renders on its own schedule, and may still want a picture just replaced. */
-const RETIRE_AFTER_MS = 5000;
 
 type Rows = { grid: Grid; firstRow: number; rowCount: number };
 
@@ -38,42 +30,33 @@ export function Page({
     ],
   }));
   return (
-    <Animated.View
-      style={[styles.page, { height: rows.rowCount * ROW_DP }, place]}
-    >
-      <Drawing {...rows} />
+    <Animated.View style={[styles.page, place]}>
+      <DrawnRows {...rows} />
     </Animated.View>
   );
 }
 
-/** Renders only when what it shows has changed, so each render records a picture. */
-const Drawing = memo(function DrawingOfRows(rows: Rows): ReactElement {
+const DrawnRows = memo(function RowsOfPage(rows: Rows): ReactElement | null {
   const scene = useScene(rows);
   const lettering = useLettering();
   const colors = useColors();
-
-  const recorder = Skia.PictureRecorder();
-  const canvas = recorder.beginRecording();
-  const pen = lettering && createPen(canvas, lettering, colors);
-  canvas.translate(0, STRIP_DP);
-  for (let row = 0; pen && row < rows.rowCount; row++) {
-    drawRow(pen, scene, rows.firstRow + row);
-    canvas.translate(0, ROW_DP);
-  }
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  useEffect(() => () => retire(picture), [picture]);
-
   return (
-    <Canvas style={styles.canvas}>
-      <Picture picture={picture} />
-    </Canvas>
+    lettering && (
+      <Drawing
+        width={rows.grid.width + 2 * GUTTER_DP}
+        height={rows.rowCount * ROW_DP}
+        draw={canvas => {
+          const pen = createPen(canvas, lettering, colors);
+          canvas.translate(0, STRIP_DP);
+          for (let row = 0; row < rows.rowCount; row++) {
+            drawRow(pen, scene, rows.firstRow + row);
+            canvas.translate(0, ROW_DP);
+          }
+        }}
+      />
+    )
   );
 });
-
-function retire(picture: SkPicture): void {
-  setTimeout(() => picture.dispose(), RETIRE_AFTER_MS);
-}
 
 function useScene({ grid, firstRow, rowCount }: Rows): Scene {
   const chart = useAppSelector(selectShownChart);
@@ -99,6 +82,5 @@ function useScene({ grid, firstRow, rowCount }: Rows): Scene {
 }
 
 const styles = StyleSheet.create({
-  page: { position: 'absolute', left: 0, right: 0, top: 0 },
-  canvas: { flex: 1 },
+  page: { position: 'absolute', left: 0, top: 0 },
 });
