@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chunk } from '../common/chunk';
-import { sizes, useColors } from '../theme/tokens';
+import { sizes, TIGHT_FONT_SCALE, useColors } from '../theme/tokens';
 import { speak } from '../theory/spoken';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const MAX_FONT_SCALE = 1.2;
 
 type Choice = {
   text: string;
@@ -48,7 +46,7 @@ export function ChoiceGrid({ label, choices, columns }: Props): ReactElement {
                 tone={chosen ? 'paper' : 'ink'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
               >
                 {text}
               </Text>

@@ -10,11 +10,11 @@ import { Button } from '../ui/Button';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { headerNotes } from './headerNotes';
+import { MenuButton } from './MenuButton';
 import { useCurrentPartIndex } from './playerContext';
 import { selectChart, selectShift, selectTitle } from './selectors';
 import { useOpenSheet } from './useOpenSheet';
 
-const MAX_FONT_SCALE = 1.2;
 const FACTS_LINE_DP = 20;
 const NOTE_LINE_DP = 17;
 const TITLE_INDENT_DP = 36;
@@ -39,7 +39,6 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
               variant="figure"
               tone="pencil"
               aria-label={speak(facts)}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.shrinks}
             >
               {facts}
@@ -63,7 +62,6 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
             tone="pencil"
             numberOfLines={1}
             aria-label={speak(note)}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.note}
           >
             {note}
@@ -71,18 +69,6 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
         ))}
       </View>
     </View>
-  );
-}
-
-export function MenuButton(): ReactElement {
-  const openSheet = useOpenSheet();
-  return (
-    <Button
-      kind="bare"
-      icon="more"
-      label="Menu"
-      onPress={() => openSheet('menu')}
-    />
   );
 }
 

@@ -6,19 +6,22 @@ import { useServices } from '../app/hooks';
 import { clamp } from '../common/numbers';
 import { spacing } from '../theme/tokens';
 import { Button } from '../ui/Button';
-import { Banners } from './Banners';
+import { Banners } from './banners/Banners';
 import { ChordCard } from './card/ChordCard';
 import { RaisedCard } from './card/RaisedCard';
 import { Controls } from './controls/Controls';
 import { chooseLayout } from './layout';
-import { MenuButton, PlayerHeader } from './PlayerHeader';
+import { MenuButton } from './MenuButton';
+import { PlayerHeader } from './PlayerHeader';
 import { Timeline } from './timeline/Timeline';
 
 /** Shares of the height that the card may take. */
 const CARD_SHARES = { portrait: 0.2, unfolded: 0.26 };
 const SIDE_COLUMN = { share: 0.42, minDp: 288, maxDp: 440 };
 /** The heights that the side column's parts need, with their margins. */
-const SIDE_DP = { card: 112, banner: 76, controls: 164 };
+const SIDE_DP = { card: 104, banner: 66, controls: 164 };
+/** Below this the margins give way, so that two rows stay in view beside a banner. */
+const SHORT_WINDOW_DP = 600;
 
 type Props = { onBack: () => void; onRelinked: () => void };
 
@@ -31,9 +34,15 @@ export function PlayerLayout({ onBack, onRelinked }: Props): ReactElement {
     useSyncExternalStore(posture.subscribe, posture.current),
   );
 
+  const isShort = window.height < SHORT_WINDOW_DP;
   const margins = {
-    paddingTop: insets.top + spacing.sm,
-    paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.md),
+    paddingTop: isShort
+      ? Math.max(insets.top, spacing.sm)
+      : insets.top + spacing.sm,
+    paddingBottom: Math.max(
+      insets.bottom + spacing.xs,
+      isShort ? spacing.sm : spacing.md,
+    ),
     paddingLeft: insets.left + spacing.md,
     paddingRight: insets.right + spacing.md,
   };
@@ -82,16 +91,16 @@ export function PlayerLayout({ onBack, onRelinked }: Props): ReactElement {
           {!hasBannerRoom && banners}
         </View>
         <View style={[styles.side, { width: sideWidth }]}>
-          <ChordCard
-            width={sideWidth}
-            maxHeight={
-              height - SIDE_DP.controls - (hasBannerRoom ? SIDE_DP.banner : 0)
-            }
-          />
-          <View style={styles.foot}>
-            {hasBannerRoom && banners}
-            <Controls width={sideWidth} />
+          <View style={styles.fill}>
+            <ChordCard
+              width={sideWidth}
+              maxHeight={
+                height - SIDE_DP.controls - (hasBannerRoom ? SIDE_DP.banner : 0)
+              }
+            />
           </View>
+          {hasBannerRoom && banners}
+          <Controls width={sideWidth} />
         </View>
       </View>
     );
@@ -117,6 +126,5 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: spacing.sm },
   row: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   top: { gap: spacing.sm, marginBottom: -spacing.sm },
-  foot: { gap: spacing.sm },
-  side: { justifyContent: 'space-between', paddingTop: spacing.md },
+  side: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -77,7 +77,12 @@ export function LibraryScreen({
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, rowGap: spacing.md, columnGap: spacing.lg },
+  page: {
+    flex: 1,
+    rowGap: spacing.md,
+    columnGap: spacing.lg,
+    paddingTop: spacing.sm,
+  },
   sideways: { flexDirection: 'row' },
   sidebar: { width: SIDEBAR_WIDTH_DP, justifyContent: 'space-between' },
   list: { flex: 1 },

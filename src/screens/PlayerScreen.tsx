@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { TightText } from '../ui/Text';
 
 export function PlayerScreen({
   navigation,
@@ -23,7 +24,9 @@ export function PlayerScreen({
   if (opening.state === 'open') {
     return (
       <PlayerProvider deck={opening.deck} clock={clock}>
-        <PlayerLayout onBack={goBack} onRelinked={reopen} />
+        <TightText>
+          <PlayerLayout onBack={goBack} onRelinked={reopen} />
+        </TightText>
         <PlayerSheets />
       </PlayerProvider>
     );

@@ -83,3 +83,18 @@ export const typography = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+/** How far large system text may enlarge each style. As in the system's own, big type grows least. */
+export const maxFontScales: Record<keyof typeof typography, number> = {
+  display: 1.2,
+  title: 1.3,
+  name: 1.5,
+  body: 2,
+  caption: 1.8,
+  control: 1.5,
+  figure: 1.6,
+  label: 1.6,
+};
+
+/** For text in rows that cannot wrap or scroll. */
+export const TIGHT_FONT_SCALE = 1.2;

@@ -5,9 +5,6 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** Buttons share rows, so their labels cannot grow as far as running text. */
-const MAX_FONT_SCALE = 1.4;
-
 type Look = {
   content: keyof Colors;
   border?: keyof Colors;
@@ -60,12 +57,7 @@ export function Button({
       {icon ? (
         <Icon name={icon} tone={content} />
       ) : (
-        <Text
-          variant="control"
-          tone={content}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.label}
-        >
+        <Text variant="control" tone={content} style={styles.label}>
           {label}
         </Text>
       )}

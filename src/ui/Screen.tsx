@@ -19,6 +19,8 @@ const styles = StyleSheet.create({
     flex: 1,
     width: '100%',
     maxWidth: sizes.column,
+    gap: spacing.sm,
     padding: spacing.md,
+    paddingTop: spacing.sm,
   },
 });

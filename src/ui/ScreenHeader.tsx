@@ -5,7 +5,6 @@ import { Text } from './Text';
 
 /** Lines the icons, not their touch targets, up with the page's margin. */
 const ICON_OVERHANG_DP = 12;
-const MAX_FONT_SCALE = 1.4;
 
 type Props = {
   title: string;
@@ -24,12 +23,7 @@ export function ScreenHeader({
     <View style={styles.header}>
       <Button kind="bare" icon="back" label="Back" onPress={onBack} />
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="name"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text role="heading" variant="name" numberOfLines={1}>
           {title}
         </Text>
         {subtitle}

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useColors } from '../theme/tokens';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
+import { Text, TightText } from './Text';
 
 const TALL_SHARE = 0.72;
 const TALL_MIN_DP = 540;
@@ -29,6 +29,16 @@ type Props = PropsWithChildren<{
   onClose: () => void;
 }>;
 
+/** The room across a sheet, inside its margins. */
+export function useSheetContentWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    Math.min(width - left - right, sizes.column) -
+    2 * (spacing.md + sizes.hairline)
+  );
+}
+
 export function Sheet({
   title,
   heading,
@@ -43,7 +53,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <Overlay label={title} onClose={onClose} style={styles.bottom}>
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={[
+        styles.bottom,
+        { paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <View
         style={[
           styles.sheet,
@@ -56,17 +73,19 @@ export function Sheet({
           tall && { height: Math.max(TALL_MIN_DP, height * TALL_SHARE) },
         ]}
       >
-        <View style={styles.header}>
-          <View style={styles.heading}>
-            {heading ?? (
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-            )}
+        <TightText>
+          <View style={styles.header}>
+            <View style={styles.heading}>
+              {heading ?? (
+                <Text role="heading" variant="title" numberOfLines={2}>
+                  {title}
+                </Text>
+              )}
+            </View>
+            <Button kind="bare" label="Close" onPress={onClose} />
           </View>
-          <Button kind="bare" label="Close" onPress={onClose} />
-        </View>
-        <View style={styles.inset}>{pinned}</View>
+          <View style={styles.inset}>{pinned}</View>
+        </TightText>
         <ScrollView
           key={page}
           keyboardShouldPersistTaps="handled"

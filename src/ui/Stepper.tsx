@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { sizes, useColors } from '../theme/tokens';
 import { Button } from './Button';
-import { Text } from './Text';
-
-const MAX_FONT_SCALE = 1.2;
+import { Text, TightText } from './Text';
 
 type Props = {
   label: string;
@@ -38,21 +36,14 @@ export function Stepper({
         aria-live="polite"
         style={styles.reading}
       >
-        <Text
-          variant="label"
-          tone="pencil"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-        <Text
-          variant="name"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.value}
-        >
-          {format(value)}
-        </Text>
+        <TightText>
+          <Text variant="label" tone="pencil" style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="name" style={styles.value}>
+            {format(value)}
+          </Text>
+        </TightText>
       </View>
       <Button
         kind="bare"

@@ -26,12 +26,7 @@ export function Tabs<Tab extends string>({
           onPress={() => onSelect(tab)}
           style={[styles.tab, tab === selected && { borderColor: colors.ink }]}
         >
-          <Text
-            variant="control"
-            tone={tab === selected ? 'ink' : 'pencil'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text variant="control" tone={tab === selected ? 'ink' : 'pencil'}>
             {tab}
           </Text>
         </Touchable>
@@ -43,7 +38,7 @@ export function Tabs<Tab extends string>({
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', borderBottomWidth: sizes.hairline },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     marginBottom: -sizes.hairline,
     borderBottomWidth: 2,
     borderColor: 'transparent',

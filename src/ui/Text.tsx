@@ -1,12 +1,33 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { textRuns } from '../theme/textRuns';
-import { faces, typography, useColors, type Colors } from '../theme/tokens';
+import {
+  faces,
+  maxFontScales,
+  TIGHT_FONT_SCALE,
+  typography,
+  useColors,
+  type Colors,
+} from '../theme/tokens';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
   tone?: keyof Colors;
 };
+
+const IsTight = createContext(false);
+
+/** Large system text enlarges the text inside only as far as a fixed row allows. */
+export function TightText({ children }: PropsWithChildren): ReactElement {
+  return <IsTight value>{children}</IsTight>;
+}
 
 export function Text({
   variant = 'body',
@@ -16,8 +37,12 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const colors = useColors();
+  const isTight = useContext(IsTight);
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        isTight ? TIGHT_FONT_SCALE : maxFontScales[variant]
+      }
       {...rest}
       style={[typography[variant], { color: colors[tone] }, style]}
     >

@@ -1,6 +1,12 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { sizes, spacing, typography, useColors } from '../theme/tokens';
+import {
+  maxFontScales,
+  sizes,
+  spacing,
+  typography,
+  useColors,
+} from '../theme/tokens';
 
 type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   label: string;
@@ -17,6 +23,7 @@ export function TextField({ label, style, ...rest }: Props): ReactElement {
       placeholderTextColor={colors.pencil}
       cursorColor={colors.ink}
       autoCorrect={false}
+      maxFontSizeMultiplier={maxFontScales.control}
       disableFullscreenUI
       {...rest}
       onFocus={() => setFocused(true)}

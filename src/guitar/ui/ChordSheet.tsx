@@ -14,7 +14,6 @@ import { Text } from '../../ui/Text';
 import { ShapesTab, VariationsTab } from './ChordTabs';
 
 const TABS = ['Shapes', 'Variations', 'Correct'] as const;
-const MAX_FONT_SCALE = 1.2;
 const MIN_DETAILS_WIDTH_DP = 108;
 
 type Tab = (typeof TABS)[number];
@@ -51,12 +50,7 @@ export function ChordSheet({
       onClose={onClose}
       heading={
         <View style={styles.heading}>
-          <Text
-            role="heading"
-            aria-label={spoken}
-            variant="display"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
+          <Text role="heading" aria-label={spoken} variant="display">
             {fingered ? name : spoken}
           </Text>
           {soundsAs !== null && (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { useSheetContentWidth } from '../../ui/Sheet';
 import { spokenShape } from '../describeShape';
 import type { Shape } from '../shapes';
 import { StillFretboard } from './StillFretboard';
@@ -9,7 +10,6 @@ const MIN_CELL_DP = { large: 140, small: 108 };
 /** Cells grow with the screen's short side from here, so a tablet's sheet fills. */
 const GROW_FROM_DP = 540;
 const MAX_DIAGRAM_PER_MIN_CELL = 1.2;
-const SHEET_MARGINS_DP = 2 * (spacing.md + sizes.hairline);
 
 export type DiagramSize = keyof typeof MIN_CELL_DP;
 export type Diagram = {
@@ -30,7 +30,7 @@ export function ShapeGrid({ diagrams, size, leftHanded }: Props): ReactElement {
   const screen = useWindowDimensions();
   const shortSide = Math.min(screen.width, screen.height);
   const minCell = MIN_CELL_DP[size] * Math.max(1, shortSide / GROW_FROM_DP);
-  const across = Math.min(screen.width, sizes.column) - SHEET_MARGINS_DP;
+  const across = useSheetContentWidth();
   const columns = Math.max(1, Math.floor(across / minCell));
   const width = Math.floor(across / columns);
   return (

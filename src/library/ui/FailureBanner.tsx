@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
 import { sizes, spacing, useColors } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
-import { Text } from '../../ui/Text';
+import { Text, TightText } from '../../ui/Text';
 import { failureDismissed } from '../librarySlice';
 
 /**
@@ -31,12 +31,14 @@ export function FailureBanner(): ReactElement | null {
       >
         <View style={styles.column}>
           <View role="alert" style={styles.words}>
-            <Text variant="caption" tone="paper" numberOfLines={2}>
-              {failure.title}
-            </Text>
-            <Text variant="name" tone="paper" numberOfLines={5}>
-              {failure.reason}
-            </Text>
+            <TightText>
+              <Text variant="caption" tone="paper" numberOfLines={2}>
+                {failure.title}
+              </Text>
+              <Text variant="name" tone="paper" numberOfLines={7}>
+                {failure.reason}
+              </Text>
+            </TightText>
           </View>
           <Button
             kind="primary"

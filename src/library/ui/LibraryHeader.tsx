@@ -6,9 +6,6 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { MAX_NAME_LENGTH } from '../names';
 
-/** The header does not scroll, so large text must leave room for the list. */
-const MAX_FONT_SCALE = 1.3;
-
 type Props = {
   query: string;
   onQueryChange: (query: string) => void;
@@ -24,18 +21,10 @@ export function LibraryHeader({
     <View style={styles.header}>
       <View style={styles.top}>
         <View style={styles.titles}>
-          <Text
-            variant="label"
-            tone="pencil"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
+          <Text variant="label" tone="pencil">
             Chord Finder
           </Text>
-          <Text
-            role="heading"
-            variant="display"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
+          <Text role="heading" variant="display">
             Library
           </Text>
         </View>

@@ -1,13 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { typography } from '../../theme/tokens';
+import { TIGHT_FONT_SCALE, typography } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 
 const LINE_DP = 18;
 /** Captions grow more slowly than the chord that they serve. */
 const GROWTH_EXPONENT = 0.7;
-/** The card's columns are fixed, so its small text cannot grow as far as running text. */
-const MAX_FONT_SCALE = 1.25;
 
 type Props = Omit<ComponentProps<typeof Text>, 'style'> & { scale: number };
 
@@ -17,7 +15,7 @@ function useGrowth(cardScale: number): number {
   return Math.max(
     1,
     cardScale ** GROWTH_EXPONENT,
-    Math.min(fontScale, MAX_FONT_SCALE * Math.min(1, cardScale)),
+    Math.min(fontScale, TIGHT_FONT_SCALE * Math.min(1, cardScale)),
   );
 }
 

@@ -17,7 +17,6 @@ import { useSize } from '../useSize';
 
 const THUMB_DP = { width: 8, height: 16 };
 const STEP_MS = 5000;
-const MAX_FONT_SCALE = 1.4;
 
 export function PositionSlider(): ReactElement {
   const durationMs = useAppSelector(({ player }) => player.durationMs);
@@ -25,12 +24,7 @@ export function PositionSlider(): ReactElement {
     <View style={styles.row}>
       <Elapsed durationMs={durationMs} />
       <Track durationMs={durationMs} />
-      <Text
-        aria-hidden
-        variant="figure"
-        tone="pencil"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text aria-hidden variant="figure" tone="pencil">
         {formatTime(durationMs)}
       </Text>
     </View>
@@ -44,7 +38,7 @@ function useWholeSecondMs(): number {
 /** Padded to the duration's width, so that the track keeps its length. */
 function Elapsed({ durationMs }: { durationMs: number }): ReactElement {
   return (
-    <Text aria-hidden variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text aria-hidden variant="figure">
       {formatTime(useWholeSecondMs()).padEnd(
         formatTime(durationMs).length,
         '\u00A0',

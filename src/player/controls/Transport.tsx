@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
 import { changePrefs } from '../../prefs/prefsSlice';
+import { sizes, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { toggleLoop } from '../actions';
 import { usePlayer } from '../playerContext';
@@ -68,7 +69,8 @@ export function Transport({ gap }: { gap: number }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexGrow: 1 },
-  button: { flex: 1, paddingHorizontal: 0 },
-  follow: { flex: 1.25, paddingHorizontal: 0 },
-  play: { flex: 1.35 },
+  button: { flexGrow: 1, flexBasis: sizes.touchTarget, paddingHorizontal: 0 },
+  // The one label that outgrows a touch target.
+  follow: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  play: { flexGrow: 5, flexBasis: sizes.touchTarget },
 });

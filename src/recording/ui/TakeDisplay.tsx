@@ -105,7 +105,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.md,
-    paddingTop: spacing.sm,
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   light: {
