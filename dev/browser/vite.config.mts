@@ -74,6 +74,10 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4000,
+    // react-native-web's "use client" means nothing here, and Babel is slow by nature.
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+    },
   },
   server: {
     headers: {
