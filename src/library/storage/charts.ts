@@ -3,9 +3,10 @@
  * a time, the thousands in a long recording would hold up the JS thread.
  */
 import * as v from 'valibot';
-import type { Chart, Segment } from '../../chart/types';
+import type { Chart } from '../../chart/types';
 import type { Database, SqlStatement } from '../../services/database';
 import { checked, jsonColumn, KEY_AND_TEMPO_COLUMNS } from './columns';
+import { fromRow, toRow, type SegmentRow } from './segmentRows';
 
 type Edition = 'detected' | 'corrected';
 
@@ -29,7 +30,7 @@ const CHART_ROW = v.object({
   ),
   beatsMs: longList<number>(),
   beatPlaces: longList<number>(),
-  segments: v.pipe(longList<Segment>(), v.nonEmpty()),
+  segments: v.pipe(longList<SegmentRow>(), v.nonEmpty(), v.mapItems(fromRow)),
 });
 
 const CHARTS = v.object({
@@ -45,9 +46,8 @@ export async function readCharts(
 ): Promise<Charts> {
   const rows = await database.query(
     `SELECT *, (
-       SELECT json_group_array(json_object(
-         'startMs', startMs, 'endMs', endMs, 'root', root, 'quality', quality,
-         'bass', bass, 'confidence', confidence, 'alternatives', json(alternatives)
+       SELECT json_group_array(json_array(
+         startMs, endMs, root, quality, bass, confidence, json(alternatives)
        ))
        FROM (
          SELECT * FROM chordSegments
@@ -100,11 +100,10 @@ export function chartReplace(
       sql: `WITH parsed AS MATERIALIZED (SELECT key, jsonb(value) AS value FROM json_each(?))
             INSERT INTO chordSegments
               (projectId, edition, id, startMs, endMs, root, quality, bass, confidence, alternatives)
-            SELECT ?, ?, key, round(value ->> 'startMs'), round(value ->> 'endMs'),
-              value ->> 'root', value ->> 'quality', value ->> 'bass',
-              value ->> 'confidence', value -> 'alternatives'
+            SELECT ?, ?, key, value ->> 0, value ->> 1, value ->> 2, value ->> 3,
+              value ->> 4, value ->> 5, value -> 6
             FROM parsed`,
-      params: [JSON.stringify(chart.segments), ...owner],
+      params: [JSON.stringify(chart.segments.map(toRow)), ...owner],
     },
     summary,
   ];
