@@ -1,15 +1,34 @@
-import { useCallback, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
 import type { Size } from './layout';
 
-/** A view's size, null until it has been laid out, and its `onLayout`. */
-export function useSize(): [Size | null, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState<Size | null>(null);
+type Measuring = {
+  ref: RefObject<View | null>;
+  onLayout: (event: LayoutChangeEvent) => void;
+};
+
+/** A view's size in whole dp, null while it has none, and the props that measure it. */
+export function useSize(): [Size | null, Measuring] {
+  const ref = useRef<View>(null);
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
+  // The first layout event comes only after an empty frame has been shown.
+  useLayoutEffect(() => {
+    setWidth(ref.current!.offsetWidth);
+    setHeight(ref.current!.offsetHeight);
+  }, []);
   const onLayout = useCallback(
     ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-      setSize({ width: layout.width, height: layout.height });
+      setWidth(Math.round(layout.width));
+      setHeight(Math.round(layout.height));
     },
     [],
   );
-  return [size, onLayout];
+  return [width > 0 ? { width, height } : null, { ref, onLayout }];
 }

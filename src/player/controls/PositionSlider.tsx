@@ -50,7 +50,7 @@ function Elapsed({ durationMs }: { durationMs: number }): ReactElement {
 function Track({ durationMs }: { durationMs: number }): ReactElement {
   const colors = useColors();
   const { deck, positionMs, scrubMs } = usePlayer();
-  const [size, onLayout] = useSize();
+  const [size, measuring] = useSize();
   const travel = Math.max(1, (size?.width ?? 0) - THUMB_DP.width);
 
   const release = useCallback(
@@ -86,7 +86,7 @@ function Track({ durationMs }: { durationMs: number }): ReactElement {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} onLayout={onLayout} style={styles.track}>
+      <View collapsable={false} {...measuring} style={styles.track}>
         <View style={styles.drawing}>
           <View style={[styles.line, { backgroundColor: colors.rule }]} />
           <Animated.View

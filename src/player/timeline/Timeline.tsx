@@ -16,9 +16,9 @@ import { useTimelineActions } from './useTimelineActions';
 import { useViewport, type Viewport } from './useViewport';
 
 export function Timeline(): ReactElement {
-  const [size, onLayout] = useSize();
+  const [size, measuring] = useSize();
   return (
-    <View onLayout={onLayout} style={styles.room}>
+    <View {...measuring} style={styles.room}>
       {size && <Rows {...size} />}
       <Hint />
     </View>
