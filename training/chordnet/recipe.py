@@ -3,7 +3,7 @@
 from chordnet.learning.loop import HARMONY, RHYTHM, SECOND_OPINION, Round
 
 EXACT_LABELS = {"generated": 52.0, "riffs": 17.0, "guitar": 27.0, "noises": 4.0}
-WITH_SONGS = {"generated": 32.0, "riffs": 9.0, "guitar": 25.0, "songs": 30.0, "noises": 4.0}
+WITH_SONGS = {"generated": 38.0, "riffs": 8.0, "guitar": 21.0, "songs": 30.0, "noises": 3.0}
 EVERYTHING = WITH_SONGS | {"guitar-held-out": 8.0, "songs-held-out": 9.0}
 
 # These hear only exact labels, and then label the real songs.
@@ -14,8 +14,8 @@ TEACHERS = (
 )
 # The app's settings are chosen with these, on the clips that they never heard.
 STUDENTS = (
-    Round("harmony-2", HARMONY, WITH_SONGS, 4500, 0.004, after=TEACHERS[0]),
-    Round("rhythm-2", RHYTHM, WITH_SONGS, 3000, 0.003, after=TEACHERS[2]),
+    Round("harmony-2", HARMONY, WITH_SONGS, 9000, 0.004, after=TEACHERS[0]),
+    Round("rhythm-2", RHYTHM, WITH_SONGS, 7500, 0.004, after=TEACHERS[2]),
 )
 SHIPPED = (
     Round("harmony-3", HARMONY, EVERYTHING, 3000, 0.002, after=STUDENTS[0]),

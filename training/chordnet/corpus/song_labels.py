@@ -26,7 +26,10 @@ from chordnet.music import NO_CHORD_CLASS, Annotation, Chord, Key, Span, triad_o
 from chordnet.network.export import ChordModel
 
 HEARD_SEMITONES = (0, -2, 2)
-NETWORK_WEIGHT = 0.6
+NETWORK_WEIGHT = 0.7
+CHORDINO_WEIGHT = 2.2
+# Caps a network's vote, so that the other two together can match it.
+LEAST_PROBABILITY = 0.01
 SURE_MARGIN = 1.0
 SURE_KEY = 0.9
 SURE_BEAT = 0.4
@@ -59,7 +62,7 @@ def hear_shifted(teachers: Teachers, signal: Floats, cents: float, semitones: in
     first, _, _, _, key_chroma, _, beats, _ = run(teachers.model, shifted, cents)
     magnitude = torch.from_numpy(power_spectra(shifted, cents)["pitches"]).sqrt()
     second = teachers.second_opinion(magnitude[None])[0].softmax(1).numpy()
-    chords = np.log(first + 1e-3) + np.log(second + 1e-3)
+    chords = np.log(first + LEAST_PROBABILITY) + np.log(second + LEAST_PROBABILITY)
     chords[:, :24] = np.roll(chords[:, :24].reshape(-1, 2, 12), -semitones, 2).reshape(-1, 24)
 
     def retimed(values: Floats, hop: int, offset: float) -> Floats:
@@ -74,21 +77,22 @@ def hear_shifted(teachers: Teachers, signal: Floats, cents: float, semitones: in
 
 
 def chordino_vote(named: Chord | None, triad: Chord | None) -> float:
-    """In nats. Chordino's notes are more reliable than its choice of root or third."""
+    """At most 1. Chordino's notes are more reliable than its choice of root or third."""
     if named is None or triad is None:
         # The networks take a sound that they have not learned yet for no chord; that is no veto.
-        return 3.5 if named == triad else -8.0 * (triad is None)
+        return 1.0 if named == triad else -3.0 * (triad is None)
     shared = len(set(named.pitch_classes) & set(triad.pitch_classes))
     if named.root == triad.root:
-        return 3.5 if shared == 3 else 1.7
-    return {3: 2.2, 2: 0.8}.get(shared, 0.0)
+        return 1.0 if shared == 3 else 0.5
+    return {3: 0.6, 2: 0.2}.get(shared, 0.0)
 
 
 def sure_chords(log_probabilities: Floats, chordino: list[Span]) -> list[Span]:
     triads = [triad_of_class(index) for index in range(NO_CHORD_CLASS + 1)]
     votes = NETWORK_WEIGHT * log_probabilities
     for span in chordino:
-        votes[frames_of(span)] += [chordino_vote(span.chord, triad) for triad in triads]
+        named = np.array([chordino_vote(span.chord, triad) for triad in triads])
+        votes[frames_of(span)] += CHORDINO_WEIGHT * named
     spans, first = [], 0
     for index, frames in groupby(best_path(votes).tolist()):
         end = first + len(list(frames))

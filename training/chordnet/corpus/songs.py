@@ -16,8 +16,8 @@ from chordnet.synthesis.ensembles import lead_parts
 from chordnet.synthesis.instruments import render_stems
 from chordnet.synthesis.score import Pulse, Sheet
 
-CACHED_SEMITONES = (0, -2, 2)
-LEAST_LABELLED_SECONDS = 30
+CACHED_SEMITONES = (0, -3, -1, 1, 3)
+LEAST_LABELLED_SECONDS = 15
 
 
 def overdub(random: Random, data: Path, annotation: Annotation, samples: int) -> Floats:

@@ -134,9 +134,11 @@ def loss(network: nn.Module, batch: list[Tensor]) -> Tensor:
     tone_targets = (labels[..., Label.TONES, None] >> torch.arange(12) & 1).float()
     tones = functional.binary_cross_entropy_with_logits(heard.tones, tone_targets, reduction="none")
     change = functional.binary_cross_entropy_with_logits(heard.change, changes, reduction="none")
+    # Inversions are rare, and the root alone would be a good guess at the bass.
+    bass_weight = 0.4 + 0.6 * (labels[..., Label.BASS] != labels[..., Label.CLASS] % 12)
     details = (
         known[..., Label.TONES] * (0.4 * tones.sum(2) + 1.5 * change)
-        + known[..., Label.BASS] * 0.45 * surprise(heard.bass, labels, Label.BASS)
+        + known[..., Label.BASS] * bass_weight * surprise(heard.bass, labels, Label.BASS)
         + known[..., Label.KEY] * 0.2 * surprise(heard.key, labels, Label.KEY)
     )
     return chord_loss(heard.chords, labels) + details.mean()

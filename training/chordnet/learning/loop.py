@@ -23,6 +23,8 @@ from chordnet.network.second_opinion import SecondOpinion
 
 BATCH_FRAMES = 1536
 EXAMPLE_FRAMES = {24: 0.5, 96: 2.0, 128: 3.0, 192: 3.0, 256: 2.0}
+# Real recordings are few enough to be learned by heart; the guitarists play only two progressions.
+SHUFFLED_SHARES = {"guitar": 0.7, "songs": 0.3}
 WARM_UP_STEPS = 60
 REPORT_STEPS = 1500
 
@@ -67,8 +69,7 @@ def batches(random: Random, plan: Round, work: Path) -> Iterator[list[Tensor]]:
         examples = []
         for _ in range(BATCH_FRAMES // frames):
             source = pick_weighted(random, plan.shares)
-            # The guitarists all play the same two progressions, which must not be learned by heart.
-            shuffled = source.startswith("guitar") and random.random() < 0.6
+            shuffled = random.random() < SHUFFLED_SHARES.get(source.removesuffix("-held-out"), 0)
             clip, noise = pick(random, clips[source]), pick(random, clips["noises"])
             examples.append(plan.task.example(random, clip, noise, frames, shuffled))
         yield [torch.from_numpy(np.stack(column)) for column in zip(*examples, strict=True)]

@@ -25,8 +25,8 @@ def score_second_opinion(network: nn.Module, clip: Clip) -> dict[str, float]:
 
 
 def score_harmony(network: nn.Module, clip: Clip) -> dict[str, float]:
-    labels = clip.labels[: len(clip.labels) // 2 * 2]
-    heard = network(magnitudes(clip.pitches["mix"][: len(labels)]))
+    labels = clip.labels
+    heard = network(magnitudes(clip.pitches["mix"]))
     tones = labels[:, Label.TONES]
     scores = {"chords": chord_accuracy(heard.chords, labels)}
     if tones.max() != UNKNOWN:

@@ -30,9 +30,7 @@ class ChordModel(nn.Module):
     def forward(self, audio: Tensor, tuning_cents: Tensor) -> tuple[Tensor, ...]:
         powers = self.front_end(mix_to_mono(audio), tuning_cents)
         pitches, bands = (power.sqrt() for power in powers)
-        frames = pitches.shape[0]
-        paired = torch.cat([pitches, pitches[-1:]])[: frames + frames % 2]
-        chords, change, tones, bass, key = (each[0, :frames] for each in self.harmony(paired[None]))
+        chords, change, tones, bass, key = (each[0] for each in self.harmony(pitches[None]))
         chords = chords.softmax(1)
         musical = 1 - chords[:, -1:]
         angle = tuning_cents * (2 * torch.pi / 100)

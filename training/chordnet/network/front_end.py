@@ -19,7 +19,7 @@ PITCH_BINS = SEMITONES * BINS_PER_SEMITONE
 CYCLES_PER_WINDOW = 56
 LONGEST_WINDOW_SECONDS = 0.55
 
-LOW_BANDS = 40
+LOW_BANDS = 20
 HIGH_BANDS = 8
 BANDS = LOW_BANDS + HIGH_BANDS
 
@@ -54,14 +54,15 @@ class QuarterRate(nn.Module):
         kernel = torch.zeros(8 * self.BLOCK, self.BLOCK)
         for output in range(self.BLOCK):
             kernel[4 * output : 4 * output + self.TAPS, output] = taps
-        self.register_buffer("halves", torch.cat(kernel.chunk(2), 1))
+        self.register_buffer("early", kernel[: 4 * self.BLOCK].clone())
+        self.register_buffer("late", kernel[4 * self.BLOCK :].clone())
 
     def forward(self, signal: Tensor) -> Tensor:
         # Each row of input feeds two blocks. Adding the halves up copies less than windowing would.
-        edge = torch.zeros(self.TAPS // 2)
-        rows = torch.cat([edge, signal, edge]).reshape(-1, 4 * self.BLOCK)
-        early, late = (rows @ self.halves).split(self.BLOCK, 1)
-        return (early[:-1] + late[1:]).reshape(-1)
+        rows = signal.reshape(-1, 4 * self.BLOCK)
+        delay = self.TAPS // 2 // 4
+        early = functional.pad((rows @ self.early).reshape(-1), (delay, -delay))
+        return early + functional.pad((rows @ self.late).reshape(-1), (-delay, delay))
 
 
 class FilterBank(nn.Module):
@@ -107,8 +108,8 @@ class FrontEnd(nn.Module):
         self.middle_octaves = nn.ModuleList(octave_bank(octave, 16, 1) for octave in (2, 3))
         # These windows are shorter than a frame, so each frame averages two of them.
         self.high_octaves = nn.ModuleList(octave_bank(octave, 4, 2) for octave in (4, 5))
-        low_hertz = torch.tensor(np.geomspace(50 + 400, 1900 + 400, LOW_BANDS) - 400)
-        low_lengths = torch.linspace(192, 96, LOW_BANDS)
+        low_hertz = torch.tensor(np.geomspace(50 + 400, 1806 + 400, LOW_BANDS) - 400)
+        low_lengths = torch.linspace(192, 98.5, LOW_BANDS)
         self.low_bands = FilterBank(4 * low_hertz / SAMPLE_RATE, low_lengths, STEP_SAMPLES // 4, 1)
         high_hertz = torch.tensor(np.geomspace(2200, 9000, HIGH_BANDS))
         high_lengths = torch.full((HIGH_BANDS,), STEP_SAMPLES // 8)

@@ -23,6 +23,7 @@ PARTIAL_OFFSETS = (-28, -19, -12, -1, 0, 1, 12, 19)
 NOTE_CHANNELS = 8
 FRAME_CHANNELS = 32
 CHANNELS = 64
+GROUP_FRAMES = 4
 LEVEL_REACH_FRAMES = 16
 
 
@@ -115,16 +116,16 @@ class TimeMixer(nn.Module):
 
 
 class HarmonyNetwork(nn.Module):
-    """Takes constant-Q magnitudes [batch, an even number of frames, bins].
+    """Takes constant-Q magnitudes [batch, frames, bins].
 
-    The costly layers see pairs of frames; the heads add each single frame back for sharp edges.
+    The costly layers see groups of frames; the heads add each single frame back for sharp edges.
     """
 
     def __init__(self) -> None:
         super().__init__()
         self.notes = NoteDetector()
         self.fold_octaves = nn.Linear(OCTAVES * NOTE_CHANNELS, FRAME_CHANNELS)
-        self.join_frames = nn.Linear(2 * FRAME_CHANNELS, CHANNELS)
+        self.join_frames = nn.Linear(GROUP_FRAMES * FRAME_CHANNELS, CHANNELS)
         self.body = nn.Sequential(
             IntervalMixer(),
             TimeMixer(),
@@ -135,16 +136,20 @@ class HarmonyNetwork(nn.Module):
             IntervalMixer(),
             nn.LayerNorm(CHANNELS),
         )
-        self.split_frames = nn.Linear(CHANNELS, 2 * FRAME_CHANNELS)
+        self.split_frames = nn.Linear(CHANNELS, GROUP_FRAMES * FRAME_CHANNELS)
         self.heads = nn.Linear(FRAME_CHANNELS, 8)
 
     def forward(self, magnitude: Tensor) -> Harmony:
-        batch = magnitude.shape[0]
-        frames = functional.relu(self.fold_octaves(self.notes(magnitude).contiguous()))
-        pairs = frames.reshape(batch, -1, 2, 12, FRAME_CHANNELS).permute(1, 0, 3, 2, 4).flatten(3)
-        hidden = functional.relu(self.split_frames(self.body(self.join_frames(pairs))) + pairs)
-        outputs = self.heads(hidden.reshape(-1, FRAME_CHANNELS)).reshape(-1, batch, 12, 2, 8)
-        outputs = 2 * outputs.permute(4, 1, 0, 3, 2).reshape(8, batch, -1, 12)
+        batch, length, _ = magnitude.shape
+        padded = torch.cat([magnitude, *[magnitude[:, -1:]] * (GROUP_FRAMES - 1)], 1)
+        whole_groups = padded[:, : padded.shape[1] // GROUP_FRAMES * GROUP_FRAMES]
+        frames = functional.relu(self.fold_octaves(self.notes(whole_groups).contiguous()))
+        groups = frames.reshape(batch, -1, GROUP_FRAMES, 12, FRAME_CHANNELS)
+        groups = groups.permute(1, 0, 3, 2, 4).flatten(3)
+        hidden = functional.relu(self.split_frames(self.body(self.join_frames(groups))) + groups)
+        outputs = 2 * self.heads(hidden.reshape(-1, FRAME_CHANNELS))
+        outputs = outputs.reshape(-1, batch, 12, GROUP_FRAMES, 8).permute(4, 1, 0, 3, 2)
+        outputs = outputs.reshape(8, batch, -1, 12)[:, :, :length]
         major, minor, silent, change, tones, bass, major_key, minor_key = outputs.unbind()
         return Harmony(
             chords=torch.cat([major, minor, 2 * silent.mean(2, keepdim=True)], 2),

@@ -7,12 +7,10 @@ from torch.nn import functional
 from chordnet.audio import STEPS_PER_FRAME
 from chordnet.network.front_end import BANDS, BINS_PER_SEMITONE, PITCH_BINS, local_level
 
-# The network runs once for each group of steps, and reads and writes the steps as channels.
-GROUP_STEPS = 4
 CHANNELS = 48
-DILATIONS = (1, 2, 4, 8, 16, 1, 3, 9)
+DILATIONS = (1, 2, 4, 8, 3)
 NOVELTY_REACHES = (2, 5, 10)
-LEVEL_REACH_GROUPS = 32
+LEVEL_REACH_FRAMES = 16
 
 
 class HarmonicNovelty(nn.Module):
@@ -52,7 +50,10 @@ class DilatedBlock(nn.Module):
 
 
 class RhythmNetwork(nn.Module):
-    """Gives beat and downbeat logits [batch, steps, 2] from band and constant-Q magnitudes."""
+    """Gives beat and downbeat logits [batch, steps, 2] from band and constant-Q magnitudes.
+
+    It runs once a frame, and reads and writes the frame's steps as channels.
+    """
 
     MEMORY = 32
 
@@ -60,23 +61,22 @@ class RhythmNetwork(nn.Module):
         super().__init__()
         self.novelty = HarmonicNovelty()
         self.read_attacks = nn.Linear(BANDS, 16)
-        self.read_steps = nn.Linear(16 * GROUP_STEPS + BANDS + len(NOVELTY_REACHES), CHANNELS)
+        self.read_steps = nn.Linear(16 * STEPS_PER_FRAME + BANDS + len(NOVELTY_REACHES), CHANNELS)
         self.blocks = nn.Sequential(*(DilatedBlock(dilation) for dilation in DILATIONS))
         self.norm = nn.LayerNorm(CHANNELS)
         self.memory = nn.LSTM(CHANNELS, self.MEMORY, batch_first=True, bidirectional=True)
         self.recall = nn.Linear(2 * self.MEMORY, CHANNELS, bias=False)
         self.sharpen = nn.Sequential(DilatedBlock(1), nn.LayerNorm(CHANNELS))
-        self.heads = nn.Linear(CHANNELS, 2 * GROUP_STEPS)
+        self.heads = nn.Linear(CHANNELS, 2 * STEPS_PER_FRAME)
 
     def forward(self, band_magnitude: Tensor, pitch_magnitude: Tensor) -> Tensor:
         batch = band_magnitude.shape[0]
-        groups = band_magnitude.reshape(batch, -1, GROUP_STEPS * BANDS)
-        loudness = (groups / local_level(groups, LEVEL_REACH_GROUPS) + 0.03).log()
+        frames = band_magnitude.reshape(batch, -1, STEPS_PER_FRAME * BANDS)
+        loudness = (frames / local_level(frames, LEVEL_REACH_FRAMES) + 0.03).log()
         steps = loudness.reshape(batch, -1, BANDS)
         rise = functional.relu(steps - torch.cat([steps[:, :2], steps[:, :-2]], 1))
-        attacks = self.read_attacks(3 * rise).reshape(batch, -1, 16 * GROUP_STEPS)
-        novelty = self.novelty(pitch_magnitude).repeat(1, 1, STEPS_PER_FRAME // GROUP_STEPS)
-        novelty = novelty.reshape(batch, -1, len(NOVELTY_REACHES))
+        attacks = self.read_attacks(3 * rise).reshape(batch, -1, 16 * STEPS_PER_FRAME)
+        novelty = self.novelty(pitch_magnitude)
         state = self.read_steps(torch.cat([attacks, 0.4 * loudness[..., -BANDS:], novelty], 2))
         state = self.blocks(state)
         state = state + self.recall(self.memory(self.norm(state))[0])
