@@ -38,12 +38,12 @@ export async function analyzeFile(
       compute: createInlineCompute(),
     },
     {
-      index: reader.index,
-      read(...range) {
+      ...reader,
+      readInto(...range) {
         if (pendingReads++ === 0) {
           decodingSinceMs = performance.now();
         }
-        const read = reader.read(...range);
+        const read = reader.readInto(...range);
         decoding = Promise.allSettled([decoding, read]).then(() => {
           if (--pendingReads === 0) {
             decodeMs += performance.now() - decodingSinceMs;

@@ -34,6 +34,12 @@ export interface AudioReader {
     frameCount: number,
     sampleRate: number,
   ): Promise<Float32Array[]>;
+  /** The same into arrays that exist, which it leaves as they are outside the audio. */
+  readInto(
+    output: Float32Array[],
+    startFrame: number,
+    sampleRate: number,
+  ): Promise<void>;
 }
 
 /** The length of the audio in frames at `sampleRate`. */
@@ -106,31 +112,37 @@ export function createAudioReader(
     }
   }
 
+  async function readInto(
+    output: Float32Array[],
+    startFrame: number,
+    sampleRate: number,
+  ): Promise<void> {
+    const last = Math.min(
+      startFrame + output[0].length,
+      frameCountAt(index, sampleRate),
+    );
+    const step = Math.floor(
+      (maxSliceFrames(index) * sampleRate) / index.sampleRate,
+    );
+    for (let start = Math.max(0, startFrame); start < last; start += step) {
+      const end = Math.min(start + step, last);
+      const decoded = await decodeOrExplain({ start, end }, sampleRate);
+      for (let channel = 0; channel < output.length; channel++) {
+        // A decoder without parametric stereo gives HE-AAC v2 as mono.
+        output[channel].set(decoded[channel] ?? decoded[0], start - startFrame);
+      }
+    }
+  }
+
   return {
     index,
+    readInto,
     async read(startFrame, frameCount, sampleRate) {
       const output = Array.from(
         { length: index.channels },
         () => new Float32Array(frameCount),
       );
-      const last = Math.min(
-        startFrame + frameCount,
-        frameCountAt(index, sampleRate),
-      );
-      const step = Math.floor(
-        (maxSliceFrames(index) * sampleRate) / index.sampleRate,
-      );
-      for (let start = Math.max(0, startFrame); start < last; start += step) {
-        const end = Math.min(start + step, last);
-        const decoded = await decodeOrExplain({ start, end }, sampleRate);
-        for (let channel = 0; channel < output.length; channel++) {
-          // A decoder without parametric stereo gives HE-AAC v2 as mono.
-          output[channel].set(
-            decoded[channel] ?? decoded[0],
-            start - startFrame,
-          );
-        }
-      }
+      await readInto(output, startFrame, sampleRate);
       return output;
     },
   };

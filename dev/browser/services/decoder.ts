@@ -14,15 +14,13 @@ import { interleavedFloats, openPcm } from '../../codecs/pcm';
 declare const scheduler: { postTask<T>(task: () => T): Promise<T> };
 
 export function createDecoder(): AudioDecoder {
+  const contexts: Record<number, OfflineAudioContext> = {};
   return {
     async decode(file, sampleRate) {
       const playable =
         (await convertPcm(file)) ?? (await convertAlac(file)) ?? file;
-      const audio = await new OfflineAudioContext(
-        1,
-        1,
-        sampleRate,
-      ).decodeAudioData(playable);
+      contexts[sampleRate] ??= new OfflineAudioContext(1, 1, sampleRate);
+      const audio = await contexts[sampleRate].decodeAudioData(playable);
       return Array.from({ length: audio.numberOfChannels }, (_, channel) =>
         audio.getChannelData(channel),
       );

@@ -16,21 +16,23 @@ const never = (): Promise<never> => new Promise(() => {});
 
 /** Stereo in which each sample tells its own place: the left counts up, and the right down. */
 async function countingReader(seconds: number): Promise<AudioReader> {
-  const { index } = await readerOf(silence(1));
+  const reader = await readerOf(silence(1));
   return {
-    index: { ...index, channels: 2, durationMs: 1000 * seconds },
-    read: jest.fn(async (start, count) =>
-      [1, -1].map(sign =>
-        new Float32Array(count).map((_, i) => sign * (start + i)),
-      ),
-    ),
+    ...reader,
+    index: { ...reader.index, channels: 2, durationMs: 1000 * seconds },
+    readInto: jest.fn(async ([left, right], start) => {
+      for (let i = 0; i < left.length; i++) {
+        left[i] = start + i;
+        right[i] = -left[i];
+      }
+    }),
   };
 }
 
 function samplesRead(reader: AudioReader): number {
   return jest
-    .mocked(reader.read)
-    .mock.calls.reduce((sum, [, count]) => sum + count, 0);
+    .mocked(reader.readInto)
+    .mock.calls.reduce((sum, [[left]]) => sum + left.length, 0);
 }
 
 describe('windows', () => {
@@ -77,10 +79,10 @@ describe('windows', () => {
     const reader = await countingReader(130);
     const failing: AudioReader = {
       ...reader,
-      read: (start, ...rest) =>
+      readInto: (output, start, rate) =>
         start > 0
           ? Promise.reject(new Error('Damaged'))
-          : reader.read(start, ...rest),
+          : reader.readInto(output, start, rate),
     };
     await expect(
       analyzeAudio({ model: createFixedModel(), compute }, failing),
@@ -121,7 +123,7 @@ test.each(['decoder', 'model', 'compute'])(
         model: busy === 'model' ? { run: hang } : createFixedModel(),
         compute: busy === 'compute' ? { writeChart: hang } : compute,
       },
-      busy === 'decoder' ? { ...reader, read: hang } : reader,
+      busy === 'decoder' ? { ...reader, readInto: hang } : reader,
       { signal: controller.signal },
     );
     await expect(analysis).rejects.toBeInstanceOf(AnalysisCancelledError);

@@ -6,7 +6,7 @@ import type { AudioReader } from '../../audio/reader';
 import type { Tensor } from '../../services/model';
 import { FRAME_SAMPLES, SAMPLE_RATE, type Span } from '../frames';
 
-/** Both are even, as the model pools frames in pairs. */
+/** Both divide by four, as the model pools frames in fours. */
 export const KEPT_FRAMES = 672;
 const CONTEXT_FRAMES = 48;
 /** A window's three pieces decode side by side, and each is a short copy on the JS thread. */
@@ -45,32 +45,30 @@ export async function readWindow(
     previous?.spare?.length === channels * length
       ? previous.spare
       : new Float32Array(channels * length);
+  const rows = Array.from({ length: channels }, (_, channel) =>
+    // The audio may end a frame or so before the window does.
+    data
+      .subarray(channel * length, (channel + 1) * length)
+      .fill(0, -2 * FRAME_SAMPLES),
+  );
 
   const overlap = previous
     ? (previous.heard.end - heard.start) * FRAME_SAMPLES
     : 0;
   for (let channel = 0; previous && channel < channels; channel++) {
     const end = (channel + 1) * previous.tensor.dims[1];
-    data.set(
-      previous.tensor.data.subarray(end - overlap, end),
-      channel * length,
-    );
+    rows[channel].set(previous.tensor.data.subarray(end - overlap, end));
   }
 
-  async function readPiece(offset: number): Promise<void> {
-    const count = Math.min(PIECE_SAMPLES, length - offset);
-    const piece = await reader.read(
-      heard.start * FRAME_SAMPLES + offset,
-      count,
-      SAMPLE_RATE,
-    );
-    piece.forEach((samples, channel) =>
-      data.set(samples, channel * length + offset),
-    );
-  }
   const pieces: Promise<void>[] = [];
   for (let offset = overlap; offset < length; offset += PIECE_SAMPLES) {
-    pieces.push(readPiece(offset));
+    pieces.push(
+      reader.readInto(
+        rows.map(row => row.subarray(offset, offset + PIECE_SAMPLES)),
+        heard.start * FRAME_SAMPLES + offset,
+        SAMPLE_RATE,
+      ),
+    );
   }
   await Promise.all(pieces);
   return {
