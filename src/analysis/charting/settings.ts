@@ -21,9 +21,9 @@ export const SETTINGS = {
     seventhCost: 0.3,
     majorSeventhCost: 0.5,
     minorSeventhCost: 0.3,
-    alteredFifthCost: 1.5,
-    suspendedCost: 3,
-    powerChordCost: 0.8,
+    alteredFifthCost: 5,
+    suspendedCost: 2.5,
+    powerChordCost: 4.5,
     inversionCost: 0.3,
   },
   tempo: {
@@ -41,7 +41,7 @@ export const SETTINGS = {
     /** The cost of an interval's squared log ratio to the period. */
     tightness: 60,
     /** A beat that stands out less than this from the onsets around it is faint. */
-    leastContrast: 0.15,
+    leastContrast: 0.25,
     barSlipCost: 10,
   },
 };
