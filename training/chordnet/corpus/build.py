@@ -7,10 +7,10 @@ from chordnet.corpus import guitarset
 from chordnet.corpus.held_out import HELD_OUT_ARTISTS, set_aside
 from chordnet.corpus.labelled_folder import read_manifest
 from chordnet.corpus.noises import cache_noise
-from chordnet.corpus.song_labels import Teachers
 from chordnet.corpus.songs import cache_real_song
 from chordnet.corpus.synthetic import cache_song
 from chordnet.jobs import Jobs
+from chordnet.network.export import ChordModel
 from chordnet.synthesis.song import EVERYDAY_ENSEMBLES, RIFF_ENSEMBLES
 
 EVERYDAY_SONGS = 1700
@@ -37,11 +37,11 @@ def corpus_jobs(data: Path, seed: int, work: Path) -> Jobs:
     return jobs
 
 
-def song_jobs(data: Path, seed: int, work: Path, teachers: Teachers) -> Jobs:
+def song_jobs(data: Path, seed: int, work: Path, teacher: ChordModel) -> Jobs:
     jobs: Jobs = {}
     for row in read_manifest(data / "songs"):
         folder = (
             work / "clips" / ("songs-held-out" if row["artist"] in HELD_OUT_ARTISTS else "songs")
         )
-        jobs[row["id"]] = partial(cache_real_song, data, seed, teachers, folder, row["id"])
+        jobs[row["id"]] = partial(cache_real_song, data, seed, teacher, folder, row["id"])
     return jobs

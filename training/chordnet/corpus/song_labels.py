@@ -9,7 +9,6 @@ from typing import NamedTuple
 
 import numpy as np
 import torch
-from torch import nn
 
 from chordnet.audio import (
     FRAME_SAMPLES,
@@ -35,12 +34,7 @@ SURE_KEY = 0.9
 SURE_BEAT = 0.4
 
 
-class Teachers(NamedTuple):
-    model: ChordModel
-    second_opinion: nn.Module
-
-
-class Opinion(NamedTuple):
+class Hearing(NamedTuple):
     chords: Floats
     key_chroma: Floats
     beat_strength: Floats
@@ -56,12 +50,12 @@ def tuning_cents(model: ChordModel, signal: Floats) -> float:
     return float(np.angle(complex(*phasors.sum(0))) * 100 / (2 * np.pi))
 
 
-def hear_shifted(teachers: Teachers, signal: Floats, cents: float, semitones: int) -> Opinion:
-    """The opinion of a sped-up or slowed copy, moved back to the song's own pitch and time."""
+def hear_shifted(teacher: ChordModel, signal: Floats, cents: float, semitones: int) -> Hearing:
+    """What is heard in a sped-up or slowed copy, moved back to the song's own pitch and time."""
     shifted = shift_audio(signal, semitones)
-    first, _, _, _, key_chroma, _, beats, _ = run(teachers.model, shifted, cents)
+    first, _, _, _, key_chroma, _, beats, _ = run(teacher, shifted, cents)
     magnitude = torch.from_numpy(power_spectra(shifted, cents)["pitches"]).sqrt()
-    second = teachers.second_opinion(magnitude[None])[0].softmax(1).numpy()
+    second = teacher.second_opinion(magnitude[None])[0].softmax(1).numpy()
     chords = np.log(first + LEAST_PROBABILITY) + np.log(second + LEAST_PROBABILITY)
     chords[:, :24] = np.roll(chords[:, :24].reshape(-1, 2, 12), -semitones, 2).reshape(-1, 24)
 
@@ -69,7 +63,7 @@ def hear_shifted(teachers: Teachers, signal: Floats, cents: float, semitones: in
         places = (np.arange(len(signal) // hop) + offset) * float(length_ratio(semitones)) - offset
         return values.take(places.round().astype(int), 0, mode="clip")
 
-    return Opinion(
+    return Hearing(
         retimed(chords, FRAME_SAMPLES, 0.5),
         np.roll(key_chroma.mean(0), -semitones),
         retimed(beats, STEP_SAMPLES, 0),
@@ -117,12 +111,12 @@ def sure_beats(strength: Floats) -> list[tuple[float, int]] | None:
 
 
 def label_song(
-    teachers: Teachers, signal: Floats, cents: float, chordino: list[Span]
+    teacher: ChordModel, signal: Floats, cents: float, chordino: list[Span]
 ) -> Annotation:
-    opinions = [hear_shifted(teachers, signal, cents, semitones) for semitones in HEARD_SEMITONES]
-    mean = Opinion(*(np.mean(each, 0) for each in zip(*opinions, strict=True)))
+    hearings = [hear_shifted(teacher, signal, cents, semitones) for semitones in HEARD_SEMITONES]
+    mean = Hearing(*(np.mean(each, 0) for each in zip(*hearings, strict=True)))
     return Annotation(
         written=sure_chords(mean.chords, chordino),
-        key=sure_key(teachers.model, mean.key_chroma),
+        key=sure_key(teacher, mean.key_chroma),
         beats=sure_beats(mean.beat_strength),
     )

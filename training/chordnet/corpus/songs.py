@@ -8,10 +8,11 @@ from chordnet.audio import Floats, read_audio
 from chordnet.chance import Random, seeded
 from chordnet.corpus.clip import save_clip
 from chordnet.corpus.labelled_folder import read_spans
-from chordnet.corpus.song_labels import Teachers, label_song, tuning_cents
+from chordnet.corpus.song_labels import label_song, tuning_cents
 from chordnet.corpus.synthetic import mistuning
 from chordnet.corpus.tape import shift_annotation, shift_audio
 from chordnet.music import Annotation, Span
+from chordnet.network.export import ChordModel
 from chordnet.synthesis.ensembles import lead_parts
 from chordnet.synthesis.instruments import render_stems
 from chordnet.synthesis.score import Pulse, Sheet
@@ -30,13 +31,13 @@ def overdub(random: Random, data: Path, annotation: Annotation, samples: int) ->
     return render_stems(random, parts, pulse, samples, data / "sounds")["lead"]
 
 
-def cache_real_song(data: Path, seed: int, teachers: Teachers, folder: Path, name: str) -> None:
+def cache_real_song(data: Path, seed: int, teacher: ChordModel, folder: Path, name: str) -> None:
     random = seeded(seed, name)
     signal = read_audio(data / "songs" / f"{name}.ogg")
     chordino = read_spans(data / "songs" / f"{name}.chordino.lab")
     with torch.no_grad():
-        cents = tuning_cents(teachers.model, signal)
-        labels = label_song(teachers, signal, cents, chordino)
+        cents = tuning_cents(teacher, signal)
+        labels = label_song(teacher, signal, cents, chordino)
     if sum(span.end - span.start for span in labels.written) < LEAST_LABELLED_SECONDS:
         return
     for count, semitones in enumerate(CACHED_SEMITONES):

@@ -108,7 +108,8 @@ def example(
     changes = np.zeros(frames, np.float32)
     changes[chord_starts(labels)] = 1
     changes = np.minimum(1, np.convolve(changes, CHANGE_SHAPE, "same"))
-    return record(random, power, noise.pitches["noise"]), labels, changes
+    is_record = np.full(frames, "mix" in gains, np.float32)
+    return record(random, power, noise.pitches["noise"]), labels, changes, is_record
 
 
 def surprise(logits: Tensor, labels: Tensor, label: Label) -> Tensor:
@@ -123,21 +124,25 @@ def chord_loss(logits: Tensor, labels: Tensor) -> Tensor:
 
 
 def second_opinion_loss(network: nn.Module, batch: list[Tensor]) -> Tensor:
-    magnitude, labels, _ = batch
-    return chord_loss(network(magnitude), labels)
+    magnitude, labels, _, is_record = batch
+    heard = network(magnitude)
+    musical = (labels[..., Label.CLASS] != NO_CHORD_CLASS).float()
+    origin = functional.binary_cross_entropy_with_logits(heard.is_record, is_record, musical)
+    return chord_loss(heard.chords, labels) + 0.5 * origin
 
 
 def loss(network: nn.Module, batch: list[Tensor]) -> Tensor:
-    magnitude, labels, changes = batch
+    magnitude, labels, changes, _ = batch
     heard = network(magnitude)
     known = labels != UNKNOWN
     tone_targets = (labels[..., Label.TONES, None] >> torch.arange(12) & 1).float()
     tones = functional.binary_cross_entropy_with_logits(heard.tones, tone_targets, reduction="none")
     change = functional.binary_cross_entropy_with_logits(heard.change, changes, reduction="none")
-    # Inversions are rare, and the root alone would be a good guess at the bass.
+    # Suspensions and inversions are rare enough that ignoring them would cost little.
+    tone_weight = 0.4 + 0.6 * (labels[..., Label.CLASS] != labels[..., Label.OTHER_CLASS])
     bass_weight = 0.4 + 0.6 * (labels[..., Label.BASS] != labels[..., Label.CLASS] % 12)
     details = (
-        known[..., Label.TONES] * (0.4 * tones.sum(2) + 1.5 * change)
+        known[..., Label.TONES] * (tone_weight * tones.sum(2) + 1.5 * change)
         + known[..., Label.BASS] * bass_weight * surprise(heard.bass, labels, Label.BASS)
         + known[..., Label.KEY] * 0.2 * surprise(heard.key, labels, Label.KEY)
     )

@@ -21,7 +21,11 @@ def chord_accuracy(logits: Tensor, labels: Integers) -> float:
 
 
 def score_second_opinion(network: nn.Module, clip: Clip) -> dict[str, float]:
-    return {"chords": chord_accuracy(network(magnitudes(clip.pitches["mix"])), clip.labels)}
+    heard = network(magnitudes(clip.pitches["mix"]))
+    return {
+        "chords": chord_accuracy(heard.chords, clip.labels),
+        "record": float(heard.is_record.sigmoid().mean()),
+    }
 
 
 def score_harmony(network: nn.Module, clip: Clip) -> dict[str, float]:

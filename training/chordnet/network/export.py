@@ -1,4 +1,4 @@
-"""Joins the front end and both networks into the ONNX graph that the app runs."""
+"""Joins the front end and the networks into the ONNX graph that the app runs."""
 
 from pathlib import Path
 
@@ -9,19 +9,33 @@ from chordnet.audio import FRAME_SAMPLES
 from chordnet.network.front_end import FrontEnd, mix_to_mono, tuning_phasor
 from chordnet.network.harmony import HarmonyNetwork
 from chordnet.network.rhythm import RhythmNetwork
+from chordnet.network.second_opinion import SecondOpinion
 
 # The app correlates `keyChroma` with these same profiles.
 MAJOR_PROFILE = (1, 0, 0.1, 0, 0.6, 0.1, 0, 0.3, 0, 0.1, 0, 0.1)
 MINOR_PROFILE = (1, 0, 0.1, 0.6, 0, 0.1, 0, 0.3, 0.1, 0, 0.1, 0)
 FRAME_OUTPUTS = ("chords", "change", "chroma", "bass", "keyChroma", "tuning")
 STEP_OUTPUTS = ("onset", "downbeat")
+TRUST_ON_RECORDS = 0.25
+OPINION_WEIGHT = 0.75
+# Between the highest share among the held-out guitar clips and the lowest among the held-out songs.
+RECORD_SHARE = 0.37
+
+
+def record_likeness(is_record: Tensor, musical: Tensor) -> Tensor:
+    """From 0 to 1 for the whole window, by the share of its music that sounds like a record."""
+    share = (is_record.sigmoid() * musical).sum() / (musical.sum() + 1)
+    return (25 * (share - RECORD_SHARE)).sigmoid()
 
 
 class ChordModel(nn.Module):
-    def __init__(self, harmony: HarmonyNetwork, rhythm: RhythmNetwork) -> None:
+    def __init__(
+        self, harmony: HarmonyNetwork, second_opinion: SecondOpinion, rhythm: RhythmNetwork
+    ) -> None:
         super().__init__()
         self.front_end = FrontEnd()
         self.harmony = harmony
+        self.second_opinion = second_opinion
         self.rhythm = rhythm
         modes = torch.tensor([MAJOR_PROFILE, MINOR_PROFILE])
         profiles = [mode.roll(tonic) for mode in modes for tonic in range(12)]
@@ -31,14 +45,18 @@ class ChordModel(nn.Module):
         powers = self.front_end(mix_to_mono(audio), tuning_cents)
         pitches, bands = (power.sqrt() for power in powers)
         chords, change, tones, bass, key = (each[0] for each in self.harmony(pitches[None]))
-        chords = chords.softmax(1)
+        opinion, is_record = (each[0] for each in self.second_opinion(pitches[None]))
+        # The harmony network is too sure of itself on real records.
+        doubt = record_likeness(is_record, 1 - opinion.softmax(1)[:, -1])
+        trust = 1 - (1 - TRUST_ON_RECORDS) * doubt
+        chords = (trust * chords + OPINION_WEIGHT * doubt * opinion).softmax(1)
         musical = 1 - chords[:, -1:]
         angle = tuning_cents * (2 * torch.pi / 100)
         rotation = torch.cat([angle.cos(), angle.sin(), -angle.sin(), angle.cos()]).reshape(2, 2)
         return (
             chords,
             change.sigmoid(),
-            tones.sigmoid(),
+            (trust * tones).sigmoid(),
             bass.softmax(1),
             key.softmax(1) @ self.key_profiles * musical,
             tuning_phasor(pitches) @ rotation * musical,

@@ -37,6 +37,12 @@ class Harmony(NamedTuple):
     key: Tensor
 
 
+def in_whole_groups(frames: Tensor) -> Tensor:
+    """Repeats the last of [batch, frames, bins] to fill its group."""
+    padded = torch.cat([frames, *[frames[:, -1:]] * (GROUP_FRAMES - 1)], 1)
+    return padded[:, : padded.shape[1] // GROUP_FRAMES * GROUP_FRAMES]
+
+
 class NoteDetector(nn.Module):
     """Describes each semitone by its partials, then stacks the octaves of each pitch class."""
 
@@ -141,9 +147,8 @@ class HarmonyNetwork(nn.Module):
 
     def forward(self, magnitude: Tensor) -> Harmony:
         batch, length, _ = magnitude.shape
-        padded = torch.cat([magnitude, *[magnitude[:, -1:]] * (GROUP_FRAMES - 1)], 1)
-        whole_groups = padded[:, : padded.shape[1] // GROUP_FRAMES * GROUP_FRAMES]
-        frames = functional.relu(self.fold_octaves(self.notes(whole_groups).contiguous()))
+        notes = self.notes(in_whole_groups(magnitude))
+        frames = functional.relu(self.fold_octaves(notes.contiguous()))
         groups = frames.reshape(batch, -1, GROUP_FRAMES, 12, FRAME_CHANNELS)
         groups = groups.permute(1, 0, 3, 2, 4).flatten(3)
         hidden = functional.relu(self.split_frames(self.body(self.join_frames(groups))) + groups)
