@@ -39,26 +39,13 @@ const TARGETS: Target[] = [
   },
   {
     group: 'chords',
-    names: [
-      'switchCost',
-      'changeWeight',
-      'offBeatCost',
-      'offBarCost',
-      'rareChordCost',
-      'foreignChordCost',
-      'snapMs',
-    ],
+    names: ['switchCost', 'changeWeight', 'snapMs'],
     measures: ['majmin'],
   },
   {
     group: 'qualities',
     names: ['seventhCost', 'majorSeventhCost', 'minorSeventhCost'],
     measures: ['sevenths'],
-  },
-  {
-    group: 'qualities',
-    names: ['powerChordCost'],
-    measures: ['majmin', 'sevenths'],
   },
 ];
 

@@ -3,14 +3,7 @@ export const SETTINGS = {
   chords: {
     switchCost: 3,
     /** How much the model's doubt about a change adds to that. */
-    changeWeight: 1,
-    /** Added where there are beats, and this frame is not on one, or not on a bar line. */
-    offBeatCost: 2,
-    offBarCost: 1,
-    /** A frame of a chord that the piece hardly uses otherwise. */
-    rareChordCost: 0.2,
-    /** A frame of a chord that is foreign to the key. */
-    foreignChordCost: 0.15,
+    changeWeight: 0.5,
     /** An edge this near a beat moves onto it. */
     snapMs: 100,
   },
@@ -21,8 +14,8 @@ export const SETTINGS = {
     seventhCost: 0.3,
     majorSeventhCost: 0.5,
     minorSeventhCost: 0.3,
-    alteredFifthCost: 5,
-    suspendedCost: 2.5,
+    alteredFifthCost: 4,
+    suspendedCost: 3.5,
     powerChordCost: 4.5,
     inversionCost: 0.3,
   },

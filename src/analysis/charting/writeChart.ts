@@ -13,48 +13,45 @@ import { qualify, type ChordRun } from './qualities';
 import { findRhythm, type Rhythm } from './rhythm';
 import { createEdgeClock, toSegments } from './segments';
 import { SETTINGS, type Settings } from './settings';
-import { settleTriads, sketchTriads } from './triads';
+import { findTriads } from './triads';
+import type { Run } from './viterbi';
 
-type Piece = Rhythm & { played: Span; key: Key; runs: ChordRun[] };
+type Piece = Rhythm & { played: Span; key: Key };
 
-function chartPieces(hearing: Hearing, settings: Settings): Piece[] {
+/** A chord between two pieces is read in the key of the next. */
+function chordsIn(
+  hearing: Hearing,
+  triad: Run,
+  pieces: Piece[],
+  settings: Settings['qualities'],
+): ChordRun[] {
   'worklet';
-  const sketch = sketchTriads(hearing, settings.chords);
-  return findPieces(hearing, sketch, settings).map((played, index, all) => {
-    // Each piece takes half of the stops around it, so together they cover the audio.
-    const span = {
-      start: index === 0 ? 0 : (all[index - 1].end + played.start) >> 1,
-      end:
-        index === all.length - 1
-          ? hearing.change.length
-          : (played.end + all[index + 1].start) >> 1,
-    };
-    const key = findKey(hearing, played);
-    const { tempoBpm, beats } = findRhythm(hearing, played, settings);
-    const runs = settleTriads(
-      hearing,
-      { span, sketch, beats, key },
-      settings.chords,
-    ).flatMap(triad =>
-      triad.state === NO_CHORD
-        ? [{ start: triad.start, end: triad.end, chord: null }]
-        : qualify(hearing, triad, key, settings.qualities),
-    );
-    return { played, key, tempoBpm, beats, runs };
-  });
+  if (triad.state === NO_CHORD) {
+    return [{ start: triad.start, end: triad.end, chord: null }];
+  }
+  const { key } =
+    pieces.find(({ played }) => triad.end <= played.end) ??
+    pieces[pieces.length - 1];
+  return qualify(hearing, triad, key, settings);
 }
 
 export function writeChartWith(hearing: Hearing, settings: Settings): Chart {
   'worklet';
-  const pieces =
-    hearing.durationMs < MIN_SEGMENT_MS ? [] : chartPieces(hearing, settings);
+  const triads =
+    hearing.durationMs < MIN_SEGMENT_MS
+      ? [{ start: 0, end: hearing.change.length, state: NO_CHORD }]
+      : findTriads(hearing, settings.chords);
+  const pieces = findPieces(hearing, triads, settings).map((played): Piece => ({
+    played,
+    key: findKey(hearing, played),
+    ...findRhythm(hearing, played, settings),
+  }));
   const beats = pieces.flatMap(piece => piece.beats);
   const beatsMs = beats.map(beat => beat.ms);
   const edgeMs = createEdgeClock(hearing, beatsMs, settings.chords.snapMs);
-  const runs =
-    pieces.length > 0
-      ? pieces.flatMap(piece => piece.runs)
-      : [{ start: 0, end: hearing.change.length, chord: null }];
+  const runs = triads.flatMap(triad =>
+    chordsIn(hearing, triad, pieces, settings.qualities),
+  );
   const segments = toSegments(hearing, runs, edgeMs, settings);
   if (segments.every(segment => segment.root === null)) {
     return {

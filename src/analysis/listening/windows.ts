@@ -8,7 +8,7 @@ import { FRAME_SAMPLES, SAMPLE_RATE, type Span } from '../frames';
 
 /** Both divide by four, as the model pools frames in fours. */
 export const KEPT_FRAMES = 672;
-const CONTEXT_FRAMES = 48;
+const CONTEXT_FRAMES = 32;
 /** A window's three pieces decode side by side, and each is a short copy on the JS thread. */
 const PIECE_SAMPLES = 240 * FRAME_SAMPLES;
 

@@ -16,7 +16,7 @@ MAJOR_PROFILE = (1, 0, 0.1, 0, 0.6, 0.1, 0, 0.3, 0, 0.1, 0, 0.1)
 MINOR_PROFILE = (1, 0, 0.1, 0.6, 0, 0.1, 0, 0.3, 0.1, 0, 0.1, 0)
 FRAME_OUTPUTS = ("chords", "change", "chroma", "bass", "keyChroma", "tuning")
 STEP_OUTPUTS = ("onset", "downbeat")
-TRUST_ON_RECORDS = 0.25
+TRUST_ON_RECORDS = 0.3
 OPINION_WEIGHT = 0.75
 # Between the highest share among the held-out guitar clips and the lowest among the held-out songs.
 RECORD_SHARE = 0.37
@@ -56,7 +56,7 @@ class ChordModel(nn.Module):
         return (
             chords,
             change.sigmoid(),
-            (trust * tones).sigmoid(),
+            (trust.sqrt() * tones).sigmoid(),
             bass.softmax(1),
             key.softmax(1) @ self.key_profiles * musical,
             tuning_phasor(pitches) @ rotation * musical,
