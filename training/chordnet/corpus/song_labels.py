@@ -55,7 +55,7 @@ def hear_shifted(teacher: ChordModel, signal: Floats, cents: float, semitones: i
     shifted = shift_audio(signal, semitones)
     first, _, _, _, key_chroma, _, beats, _ = run(teacher, shifted, cents)
     magnitude = torch.from_numpy(power_spectra(shifted, cents)["pitches"]).sqrt()
-    second = teacher.second_opinion(magnitude[None])[0].softmax(1).numpy()
+    second = teacher.second_opinion(magnitude[None]).chords[0].softmax(1).numpy()
     chords = np.log(first + LEAST_PROBABILITY) + np.log(second + LEAST_PROBABILITY)
     chords[:, :24] = np.roll(chords[:, :24].reshape(-1, 2, 12), -semitones, 2).reshape(-1, 24)
 
