@@ -21,6 +21,7 @@ SOUNDFONT_WEIGHTS = {
     b"/usr/share/sounds/sf2/TimGM6mb.sf2": 1.5,
 }
 DRUM_BANK = 128
+BLOCK_SAMPLES = 64
 
 
 class Sampler:
@@ -53,7 +54,8 @@ class Sampler:
             library.fluid_synth_noteon(synth, 0, pitch, velocity)
         self.write(stereo[written:])
         library.fluid_synth_all_sounds_off(synth, 0)
-        self.write(np.zeros((256, 2), np.float32))
+        # Ending on a whole block keeps the next part's timing independent of this one.
+        self.write(np.zeros((4 * BLOCK_SAMPLES + -samples % BLOCK_SAMPLES, 2), np.float32))
         return stereo[:, 0] + stereo[:, 1]
 
     def write(self, stereo: Floats) -> None:
