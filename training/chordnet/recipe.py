@@ -21,7 +21,7 @@ STUDENTS = (
     Round("rhythm-2", RHYTHM, WITH_SONGS, 7500, 0.004, after=TEACHERS[2]),
 )
 SHIPPED = (
-    Round("harmony-3", HARMONY, EVERYTHING, 7500, 0.0025, after=STUDENTS[0]),
+    Round("harmony-3", HARMONY, EVERYTHING, 7500, 0.0025, after=STUDENTS[0], retained=0.5),
     Round("opinion-3", SECOND_OPINION, EVERY_SONG, 3000, 0.004, after=STUDENTS[1]),
     Round("rhythm-3", RHYTHM, EVERYTHING, 4500, 0.002, after=STUDENTS[2]),
 )

@@ -46,7 +46,10 @@ RHYTHM = Task(RhythmNetwork, rhythm_task.example, rhythm_task.loss, score_rhythm
 
 @dataclass(frozen=True)
 class Round:
-    """`shares` weighs the folders of cached clips; `after` is the round to start from."""
+    """`shares` weighs the folders of cached clips; `after` is the round to start from.
+
+    `retained` is the share of the starting weights in the result, which tempers overfitting.
+    """
 
     name: str
     task: Task
@@ -54,6 +57,7 @@ class Round:
     steps: int
     learning_rate: float
     after: "Round | None" = None
+    retained: float = 0.0
 
 
 def load_network(work: Path, plan: Round) -> nn.Module:
@@ -89,6 +93,7 @@ def train(work: Path, seed: int, plan: Round) -> None:
     torch.manual_seed(seed)
     network = load_network(work, plan.after) if plan.after else plan.task.network()
     average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.99))
+    start = [weight.detach().clone() for weight in network.parameters()]
     steppers = optimisers(network)
     stream = batches(seeded(seed, plan.name), plan, work)
     losses = []
@@ -103,6 +108,9 @@ def train(work: Path, seed: int, plan: Round) -> None:
             stepper.step()
         average.update_parameters(network)
         losses.append(loss.item())
+        if step == plan.steps:
+            for weight, first in zip(average.parameters(), start, strict=True):
+                weight.data.lerp_(first, plan.retained)
         if step % REPORT_STEPS == 0 or step == plan.steps:
             torch.save(average.module.state_dict(), work / f"{plan.name}.pt")
             progress = f"{time.process_time():.0f} s loss {np.mean(losses[-REPORT_STEPS:]):.3f}"
