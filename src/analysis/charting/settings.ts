@@ -1,4 +1,4 @@
-/** Costs are in nats. `npm run fit` chooses these values on labelled folders. */
+/** Costs are in nats. `npm run fit` looks for better values on labelled folders. */
 export const SETTINGS = {
   chords: {
     switchCost: 3,
@@ -15,8 +15,8 @@ export const SETTINGS = {
     majorSeventhCost: 0.5,
     minorSeventhCost: 0.3,
     alteredFifthCost: 4,
-    suspendedCost: 3.5,
-    powerChordCost: 4.5,
+    suspendedCost: 3.8,
+    powerChordCost: 4.8,
     inversionCost: 0.3,
   },
   tempo: {

@@ -6,6 +6,7 @@ import torch
 from torch import Tensor, nn
 
 from chordnet.audio import FRAME_SAMPLES
+from chordnet.network.blend import blend_weights
 from chordnet.network.front_end import FrontEnd, mix_to_mono, tuning_phasor
 from chordnet.network.harmony import HarmonyNetwork
 from chordnet.network.rhythm import RhythmNetwork
@@ -16,16 +17,6 @@ MAJOR_PROFILE = (1, 0, 0.1, 0, 0.6, 0.1, 0, 0.3, 0, 0.1, 0, 0.1)
 MINOR_PROFILE = (1, 0, 0.1, 0.6, 0, 0.1, 0, 0.3, 0.1, 0, 0.1, 0)
 FRAME_OUTPUTS = ("chords", "change", "chroma", "bass", "keyChroma", "tuning")
 STEP_OUTPUTS = ("onset", "downbeat")
-TRUST_ON_RECORDS = 0.3
-OPINION_WEIGHT = 0.75
-# Between the highest share among the held-out guitar clips and the lowest among the held-out songs.
-RECORD_SHARE = 0.37
-
-
-def record_likeness(is_record: Tensor, musical: Tensor) -> Tensor:
-    """From 0 to 1 for the whole window, by the share of its music that sounds like a record."""
-    share = (is_record.sigmoid() * musical).sum() / (musical.sum() + 1)
-    return (25 * (share - RECORD_SHARE)).sigmoid()
 
 
 class ChordModel(nn.Module):
@@ -46,10 +37,8 @@ class ChordModel(nn.Module):
         pitches, bands = (power.sqrt() for power in powers)
         chords, change, tones, bass, key = (each[0] for each in self.harmony(pitches[None]))
         opinion, is_record = (each[0] for each in self.second_opinion(pitches[None]))
-        # The harmony network is too sure of itself on real records.
-        doubt = record_likeness(is_record, 1 - opinion.softmax(1)[:, -1])
-        trust = 1 - (1 - TRUST_ON_RECORDS) * doubt
-        chords = (trust * chords + OPINION_WEIGHT * doubt * opinion).softmax(1)
+        trust, opinion_weight = blend_weights(opinion, is_record)
+        chords = (trust * chords + opinion_weight * opinion).softmax(1)
         musical = 1 - chords[:, -1:]
         angle = tuning_cents * (2 * torch.pi / 100)
         rotation = torch.cat([angle.cos(), angle.sin(), -angle.sin(), angle.cos()]).reshape(2, 2)
