@@ -7,10 +7,10 @@ import type { Tensor } from '../../services/model';
 import { FRAME_SAMPLES, SAMPLE_RATE, type Span } from '../frames';
 
 /** Both divide by four, as the model pools frames in fours. */
-export const KEPT_FRAMES = 672;
+export const KEPT_FRAMES = 512;
 const CONTEXT_FRAMES = 32;
-/** A window's three pieces decode side by side, and each is a short copy on the JS thread. */
-const PIECE_SAMPLES = 240 * FRAME_SAMPLES;
+/** A window's two pieces decode side by side, and each is a short copy on the JS thread. */
+const PIECE_SAMPLES = 272 * FRAME_SAMPLES;
 
 export type ModelWindow = { heard: Span; kept: Span };
 export type WindowAudio = { heard: Span; tensor: Tensor; spare?: Float32Array };
