@@ -21,12 +21,6 @@ const TITLE_INDENT_DP = 36;
 
 export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
   const openSheet = useOpenSheet();
-  const chart = useAppSelector(selectChart);
-  const shift = useAppSelector(selectShift);
-  const partIndex = useCurrentPartIndex();
-  const part = chart.parts[partIndex] ?? chart;
-  const facts = `${displayKey(keyOf(part), shift)} · ${formatTempo(part.tempoBpm)}`;
-
   return (
     <View>
       <ScreenHeader
@@ -35,14 +29,7 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
         trailing={<MenuButton />}
         subtitle={
           <View style={styles.facts}>
-            <Text
-              variant="figure"
-              tone="pencil"
-              aria-label={speak(facts)}
-              style={styles.shrinks}
-            >
-              {facts}
-            </Text>
+            <KeyAndTempo />
             <Button
               kind="bare"
               icon="info"
@@ -55,21 +42,44 @@ export function PlayerHeader({ onBack }: { onBack: () => void }): ReactElement {
       />
       {/* Keeps its line while empty, so that transposing moves nothing. */}
       <View style={styles.notes}>
-        {headerNotes(chart, partIndex, shift).map(note => (
-          <Text
-            key={note}
-            variant="caption"
-            tone="pencil"
-            numberOfLines={1}
-            aria-label={speak(note)}
-            style={styles.note}
-          >
-            {note}
-          </Text>
-        ))}
+        <Notes />
       </View>
     </View>
   );
+}
+
+function KeyAndTempo(): ReactElement {
+  const chart = useAppSelector(selectChart);
+  const shift = useAppSelector(selectShift);
+  const part = chart.parts[useCurrentPartIndex()] ?? chart;
+  const facts = `${displayKey(keyOf(part), shift)} · ${formatTempo(part.tempoBpm)}`;
+  return (
+    <Text
+      variant="figure"
+      tone="pencil"
+      aria-label={speak(facts)}
+      style={styles.shrinks}
+    >
+      {facts}
+    </Text>
+  );
+}
+
+function Notes(): ReactElement[] {
+  const chart = useAppSelector(selectChart);
+  const shift = useAppSelector(selectShift);
+  return headerNotes(chart, useCurrentPartIndex(), shift).map(note => (
+    <Text
+      key={note}
+      variant="caption"
+      tone="pencil"
+      numberOfLines={1}
+      aria-label={speak(note)}
+      style={styles.note}
+    >
+      {note}
+    </Text>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,7 @@
 import type { Hinge, Posture } from '../services/posture';
+import type { Size } from '../ui/size';
 
 const TABLET_SHORT_SIDE_DP = 600;
-
-export type Size = { width: number; height: number };
 
 type Layout =
   | { kind: 'half-open'; hinge: Hinge }

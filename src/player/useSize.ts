@@ -6,7 +6,7 @@ import {
   type RefObject,
 } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
-import type { Size } from './layout';
+import type { Size } from '../ui/size';
 
 type Measuring = {
   ref: RefObject<View | null>;

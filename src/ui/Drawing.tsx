@@ -11,8 +11,7 @@ import {
   type JSXElementConstructor,
   type ReactElement,
 } from 'react';
-
-type Size = { width: number; height: number };
+import type { Size } from './size';
 
 export type PictureViewProps = { picture: SkPicture; style: Size };
 

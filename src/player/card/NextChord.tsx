@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption, useCaptionHeight } from './Caption';
 import { ChordName, type Align } from './ChordName';
@@ -11,8 +11,12 @@ const GAP_DP = 6;
 
 type Props = { scale: number; align: Align; withBeats: boolean };
 
-export function NextChord({ scale, align, withBeats }: Props): ReactElement {
-  const next = useNextChord();
+/** Each readout is a component of its own, so that a tick renders only its text. */
+export const NextChord = memo(function Readouts({
+  scale,
+  align,
+  withBeats,
+}: Props): ReactElement {
   const height = useCaptionHeight(withBeats ? 2 : 1, scale);
   return (
     <View
@@ -23,35 +27,42 @@ export function NextChord({ scale, align, withBeats }: Props): ReactElement {
       <Caption variant="label" scale={scale}>
         Next
       </Caption>
-      <ChordName
-        name={next?.name ?? 'End'}
-        isChord={Boolean(next?.fingered)}
-        spoken={next?.spoken}
-        size={NAME_DP * scale}
-        width={NEXT_WIDTH_DP * scale}
-        align={align}
-      />
+      <Name scale={scale} align={align} />
       <View style={[styles[align], { height }]}>
-        <Seconds scale={scale} />
-        {withBeats && <Beats scale={scale} />}
+        <Caption role="timer" scale={scale}>
+          <Seconds />
+        </Caption>
+        {withBeats && (
+          <Caption scale={scale}>
+            <Beats />
+          </Caption>
+        )}
       </View>
     </View>
   );
-}
+});
 
-function Seconds({ scale }: { scale: number }): ReactElement {
+function Name({ scale, align }: Omit<Props, 'withBeats'>): ReactElement {
+  const next = useNextChord();
   return (
-    <Caption role="timer" scale={scale}>
-      {useCountdown()}
-    </Caption>
+    <ChordName
+      name={next?.name ?? 'End'}
+      isChord={Boolean(next?.fingered)}
+      spoken={next?.spoken}
+      size={NAME_DP * scale}
+      width={NEXT_WIDTH_DP * scale}
+      align={align}
+    />
   );
 }
 
-function Beats({ scale }: { scale: number }): ReactElement | null {
+function Seconds(): string | null {
+  return useCountdown();
+}
+
+function Beats(): string | null {
   const beats = useBeatsLeft();
-  return beats === null ? null : (
-    <Caption scale={scale}>{beats === 1 ? '1 beat' : `${beats} beats`}</Caption>
-  );
+  return beats === null ? null : `${beats} ${beats === 1 ? 'beat' : 'beats'}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Size } from '../layout';
+import type { Size } from '../../ui/size';
 import { useCurrentSegment } from '../playerContext';
 import { arrangeCard } from './arrangeCard';
 import { ChordName } from './ChordName';

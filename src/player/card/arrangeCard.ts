@@ -1,4 +1,4 @@
-import type { Size } from '../layout';
+import type { Size } from '../../ui/size';
 
 /** Of a card's two arrangements, sized at a scale of 1, takes the one that `room` lets grow larger. */
 export function arrangeCard(

@@ -22,7 +22,9 @@ export function PositionSlider(): ReactElement {
   const durationMs = useAppSelector(({ player }) => player.durationMs);
   return (
     <View style={styles.row}>
-      <Elapsed durationMs={durationMs} />
+      <Text aria-hidden variant="figure">
+        <Elapsed durationMs={durationMs} />
+      </Text>
       <Track durationMs={durationMs} />
       <Text aria-hidden variant="figure" tone="pencil">
         {formatTime(durationMs)}
@@ -36,14 +38,10 @@ function useWholeSecondMs(): number {
 }
 
 /** Padded to the duration's width, so that the track keeps its length. */
-function Elapsed({ durationMs }: { durationMs: number }): ReactElement {
-  return (
-    <Text aria-hidden variant="figure">
-      {formatTime(useWholeSecondMs()).padEnd(
-        formatTime(durationMs).length,
-        '\u00A0',
-      )}
-    </Text>
+function Elapsed({ durationMs }: { durationMs: number }): string {
+  return formatTime(useWholeSecondMs()).padEnd(
+    formatTime(durationMs).length,
+    '\u00A0',
   );
 }
 

@@ -5,44 +5,52 @@
 import { useState, type ReactElement } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ROW_DP, type Grid } from './grid';
+import { ROW_DP } from './grid';
 import { Page } from './Page';
 import type { Viewport } from './useViewport';
 
 /** A page is drawn when the view comes this near, which gives a fling time. */
 const LEAD_ROWS = 1.5;
 
-type Reach = { first: number; last: number };
-type Props = { viewport: Viewport; grid: Grid };
+/** The pages near the view, as counted at that zoom. */
+type Reach = { rowMs: number; first: number; last: number };
 
 export function Pages({
-  viewport: { scrollY, initialScrollY },
   grid,
-}: Props): ReactElement[] {
-  // Pages are counted from the opening view, which then needs only one canvas.
-  const originRow = Math.floor(initialScrollY / ROW_DP - LEAD_ROWS);
+  scrollY,
+  wrappedScrollY,
+}: Viewport): ReactElement[] {
+  // Pages are counted from the view as it opens, which then needs only one canvas.
+  const originRow = Math.floor(wrappedScrollY / ROW_DP - LEAD_ROWS);
   const rowsInView = grid.height / ROW_DP;
   // They never shrink, so that a banner's coming and going resizes no canvas.
   const rowCount = useMost(
     Math.ceil(rowsInView + LEAD_ROWS + Math.ceil(LEAD_ROWS)),
   );
 
-  const [{ first, last }, setReach] = useState<Reach>({ first: 0, last: 0 });
+  const [reached, setReached] = useState<Reach | null>(null);
   useAnimatedReaction(
     (): Reach => {
       const topRow = scrollY.get() / ROW_DP - originRow;
       return {
+        rowMs: grid.rowMs,
         first: Math.floor((topRow - LEAD_ROWS) / rowCount),
         last: Math.floor((topRow + rowsInView + LEAD_ROWS) / rowCount),
       };
     },
     (reach, previous) => {
-      if (reach.first !== previous?.first || reach.last !== previous.last) {
-        scheduleOnRN(setReach, reach);
+      if (
+        reach.rowMs !== previous?.rowMs ||
+        reach.first !== previous.first ||
+        reach.last !== previous.last
+      ) {
+        scheduleOnRN(setReached, reach);
       }
     },
   );
 
+  const { first, last } =
+    reached?.rowMs === grid.rowMs ? reached : { first: 0, last: 0 };
   const canvasCount = useMost(first === 0 && last === 0 ? 1 : 2);
   return Array.from({ length: canvasCount }, (_, canvas) => {
     const page =

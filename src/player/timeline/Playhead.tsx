@@ -3,23 +3,13 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useColors } from '../../theme/tokens';
 import { usePlayer } from '../playerContext';
-import {
-  BLOCK_DP,
-  OVERHANG_DP,
-  ROW_DP,
-  rowAt,
-  STRIP_DP,
-  xInRow,
-  type Grid,
-} from './grid';
+import { BLOCK_DP, OVERHANG_DP, ROW_DP, rowAt, STRIP_DP, xInRow } from './grid';
 import type { Viewport } from './useViewport';
 
 const WIDTH_DP = 2;
 
-type Props = { viewport: Viewport; grid: Grid };
-
 /** A view above the canvas, so that playing redraws no rows. */
-export function Playhead({ viewport: { scrollY }, grid }: Props): ReactElement {
+export function Playhead({ grid, scrollY }: Viewport): ReactElement {
   const { accent } = useColors();
   const { positionMs } = usePlayer();
   const place = useAnimatedStyle(() => {

@@ -31,19 +31,13 @@ const BLOCK_ACTIONS = [
 
 type Placing = { grid: Grid; scrollY: number };
 
-export function SpokenBlocks({
-  viewport,
-  grid,
-}: {
-  viewport: Viewport;
-  grid: Grid;
-}): ReactElement {
+export function SpokenBlocks(viewport: Viewport): ReactElement {
   const { scrollY, isMoving } = useRestingScroll(viewport);
   const chart = useAppSelector(selectShownChart);
   const shift = useAppSelector(selectShift);
   // Hundreds of labels must hold up neither a capo step nor the first frame.
   const spokenShift = useDeferredValue<Shift | null>(shift, null);
-  const placing = { grid, scrollY };
+  const placing = { grid: viewport.grid, scrollY };
   return (
     <View
       role="group"

@@ -1,17 +1,16 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useAppSelector } from '../../app/hooks';
-import type { Size } from '../layout';
+import type { Size } from '../../ui/size';
 import { useSize } from '../useSize';
+import { Follower } from './Follower';
 import { useTimelineGesture } from './gestures';
-import { GUTTER_DP, limitScroll, type Grid } from './grid';
+import { GUTTER_DP, limitScroll } from './grid';
 import { Hint } from './Hint';
 import { Pages } from './Pages';
 import { Playhead } from './Playhead';
 import { SpokenBlocks } from './SpokenBlocks';
-import { useFollow } from './useFollow';
 import { useTimelineActions } from './useTimelineActions';
 import { useViewport, type Viewport } from './useViewport';
 
@@ -19,62 +18,59 @@ export function Timeline(): ReactElement {
   const [size, measuring] = useSize();
   return (
     <View {...measuring} style={styles.room}>
-      {size && <Rows {...size} />}
+      {size && <WrappedRows {...size} />}
       <Hint />
     </View>
   );
 }
 
-function Rows({ width, height }: Size): ReactElement {
-  const durationMs = useAppSelector(({ player }) => player.durationMs);
-  const rowMs = useAppSelector(({ prefs }) => prefs.zoomSecondsPerView * 1000);
-  const grid = useMemo(
-    (): Grid => ({ rowMs, durationMs, width: width - 2 * GUTTER_DP, height }),
-    [rowMs, durationMs, width, height],
-  );
-  const viewport = useViewport(grid);
-  const gesture = useTimelineGesture(viewport, grid);
+function WrappedRows(size: Size): ReactElement {
+  return <Rows {...useViewport(size)} />;
+}
+
+const Rows = memo(function MovableRows(viewport: Viewport): ReactElement {
+  const { grid, scrollY } = viewport;
+  const gesture = useTimelineGesture(viewport);
   const { stopFollowing } = useTimelineActions();
-  useFollow(viewport, grid);
 
   // Only a browser sends this, so React Native's typings lack it.
   function onWheel({
     nativeEvent,
   }: NativeSyntheticEvent<{ deltaY: number }>): void {
     stopFollowing();
-    viewport.scrollY.set(
-      limitScroll(grid, viewport.scrollY.get() + nativeEvent.deltaY),
-    );
+    scrollY.set(limitScroll(grid, scrollY.get() + nativeEvent.deltaY));
   }
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} {...{ onWheel }} style={styles.fill}>
-        <Magnifier viewport={viewport} width={width} height={height}>
-          <Pages viewport={viewport} grid={grid} />
-          <Playhead viewport={viewport} grid={grid} />
+        <Magnifier {...viewport}>
+          <Pages {...viewport} />
+          <Playhead {...viewport} />
         </Magnifier>
-        <SpokenBlocks viewport={viewport} grid={grid} />
+        <SpokenBlocks key={grid.rowMs} {...viewport} />
+        <Follower {...viewport} />
       </View>
     </GestureDetector>
   );
-}
+});
 
 /** Scales its children about the pinched point, and clips them to the view. */
 function Magnifier({
-  viewport: { pinch, magnification, opacity },
-  width,
-  height,
+  grid,
+  pinch,
+  magnification,
+  opacity,
   children,
-}: PropsWithChildren<Size & { viewport: Viewport }>): ReactElement {
+}: PropsWithChildren<Viewport>): ReactElement {
   const lens = useAnimatedStyle(() => {
     const scale = magnification.get();
     const { x, y } = pinch.get() ?? { x: 0, y: 0 };
     return {
       opacity: opacity.get(),
       transform: [
-        { translateX: (x - width / 2) * (1 - scale) },
-        { translateY: (y - height / 2) * (1 - scale) },
+        { translateX: (x - GUTTER_DP - grid.width / 2) * (1 - scale) },
+        { translateY: (y - grid.height / 2) * (1 - scale) },
         { scale },
       ],
     };

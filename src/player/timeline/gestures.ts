@@ -18,7 +18,7 @@ import { useAppSelector } from '../../app/hooks';
 import { clamp } from '../../common/numbers';
 import type { LoopEnd } from '../loopEnds';
 import { selectLoop } from '../selectors';
-import { limitScroll, maxScroll, timeAt, type Grid } from './grid';
+import { limitScroll, maxScroll, timeAt } from './grid';
 import { handleAt } from './handles';
 import { usePinch } from './usePinch';
 import { useTimelineActions } from './useTimelineActions';
@@ -30,11 +30,8 @@ const SLOP_DP = 10;
 /** For this long a tap only stops a fling. After it the rows barely creep. */
 const FLING_MS = 600;
 
-export function useTimelineGesture(
-  viewport: Viewport,
-  grid: Grid,
-): ComposedGesture {
-  const { scrollY } = viewport;
+export function useTimelineGesture(viewport: Viewport): ComposedGesture {
+  const { grid, scrollY } = viewport;
   const { tap, hold } = useTimelineActions();
   // Taken on touch, since Follow may move the rows under a resting finger.
   const touchedMs = useSharedValue(0);
@@ -62,8 +59,8 @@ export function useTimelineGesture(
     },
   });
   return useCompetingGestures(
-    usePinch(viewport, grid),
-    useDrag(viewport, grid, stoppedFling),
+    usePinch(viewport),
+    useDrag(viewport, stoppedFling),
     longPress,
     press,
   );
@@ -71,8 +68,7 @@ export function useTimelineGesture(
 
 /** Moves an end of the loop if it starts on one, and otherwise scrolls. */
 function useDrag(
-  { scrollY }: Viewport,
-  grid: Grid,
+  { grid, scrollY }: Viewport,
   stoppedFling: SharedValue<boolean>,
 ): PanGesture {
   const { dragEnd, dropEnd, stopFollowing } = useTimelineActions();

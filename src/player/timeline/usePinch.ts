@@ -9,17 +9,20 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_MS } from '../../theme/tokens';
-import { timeAt, type Grid } from './grid';
+import { timeAt } from './grid';
 import { useTimelineActions } from './useTimelineActions';
 import type { Viewport } from './useViewport';
 import { pinchedSeconds } from './zoom';
 
 const QUICKLY = { duration: MOTION_MS / 2 };
 
-export function usePinch(
-  { scrollY, pinch, magnification, opacity }: Viewport,
-  grid: Grid,
-): PinchGesture {
+export function usePinch({
+  grid,
+  scrollY,
+  pinch,
+  magnification,
+  opacity,
+}: Viewport): PinchGesture {
   const { keepZoom } = useTimelineActions();
   const seconds = grid.rowMs / 1000;
   const scaleAtStart = useSharedValue(1);

@@ -10,10 +10,10 @@ const REST_FRAMES = 8;
 export function useRestingScroll({
   scrollY,
   pinch,
-  initialScrollY,
+  wrappedScrollY,
 }: Viewport): { scrollY: number; isMoving: boolean } {
   const [resting, setResting] = useState({
-    scrollY: initialScrollY,
+    scrollY: wrappedScrollY,
     isMoving: false,
   });
   const motion = useRef({ next: resting, framesLeft: 0 }).current;

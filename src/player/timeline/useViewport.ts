@@ -2,7 +2,7 @@
  * How the rows are moved, all on the UI thread. A pinch only magnifies them;
  * on release they fade out, are wrapped anew and fade back in.
  */
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   useSharedValue,
   withTiming,
@@ -10,18 +10,20 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useAppSelector } from '../../app/hooks';
-import { clamp } from '../../common/numbers';
 import { MOTION_MS } from '../../theme/tokens';
+import type { Size } from '../../ui/size';
 import { usePlayer } from '../playerContext';
 import { selectLoop } from '../selectors';
 import { readingScroll } from './follow';
-import { limitScroll, ROW_DP, timeAt, type Grid } from './grid';
-import { scrollAfterZoom } from './zoom';
+import { GUTTER_DP, limitScroll, type Grid } from './grid';
+import { nearestInView, scrollAfterZoom } from './zoom';
 
 type Pinch = { x: number; y: number; anchorMs: number };
 
 export type Viewport = {
-  initialScrollY: number;
+  grid: Grid;
+  /** Where the scroll stood when the rows were last wrapped. */
+  wrappedScrollY: number;
   scrollY: SharedValue<number>;
   /** From the start of a pinch until its zoom is applied. */
   pinch: SharedValue<Pinch | null>;
@@ -29,46 +31,65 @@ export type Viewport = {
   opacity: SharedValue<number>;
 };
 
-export function useViewport(grid: Grid): Viewport {
-  const { deck, positionMs } = usePlayer();
+export function useViewport({ width, height }: Size): Viewport {
+  const { deck } = usePlayer();
   const loop = useAppSelector(selectLoop);
-  const [initialScrollY] = useState(() =>
-    readingScroll(grid, deck.positionMs(), loop),
+  const durationMs = useAppSelector(({ player }) => player.durationMs);
+  const rowMs = useAppSelector(({ prefs }) => prefs.zoomSecondsPerView * 1000);
+  const room = useMemo(
+    () => ({ durationMs, width: width - 2 * GUTTER_DP, height }),
+    [durationMs, width, height],
   );
-  const scrollY = useSharedValue(initialScrollY);
+
+  // A zoom and its scroll change together, so that the rows are drawn once.
+  const [wrapping, setWrapping] = useState(() => ({
+    rowMs,
+    scrollY: readingScroll({ ...room, rowMs }, deck.positionMs(), loop),
+  }));
+  const grid = useMemo(
+    () => ({ ...room, rowMs: wrapping.rowMs }),
+    [room, wrapping],
+  );
+  const scrollY = useSharedValue(wrapping.scrollY);
   const pinch = useSharedValue<Pinch | null>(null);
   const magnification = useSharedValue(1);
   const opacity = useSharedValue(1);
 
-  const lastGrid = useRef(grid);
   useEffect(() => {
-    const before = lastGrid.current;
-    lastGrid.current = grid;
+    if (rowMs !== grid.rowMs) {
+      const top = scrollY.get();
+      const anchorMs =
+        pinch.get()?.anchorMs ?? nearestInView(grid, deck.positionMs(), top);
+      setWrapping({
+        rowMs,
+        scrollY: scrollAfterZoom(grid, { ...grid, rowMs }, anchorMs, top),
+      });
+    }
+  }, [deck, grid, pinch, rowMs, scrollY]);
+
+  useEffect(() => {
     scheduleOnUI(() => {
       'worklet';
-      const top = scrollY.get();
-      if (before.rowMs !== grid.rowMs) {
-        // A zoom from the menu holds the playhead, or the nearest moment in view.
-        const lastMs = timeAt(
-          before,
-          before.width,
-          top + before.height - ROW_DP,
-        );
-        const anchorMs =
-          pinch.get()?.anchorMs ??
-          clamp(positionMs.get(), timeAt(before, 0, top), lastMs);
-        scrollY.set(scrollAfterZoom(before, grid, anchorMs, top));
-        pinch.set(null);
-        magnification.set(1);
-        opacity.set(withTiming(1, { duration: MOTION_MS }));
-      } else if (limitScroll(grid, top) !== top) {
-        scrollY.set(limitScroll(grid, top));
+      scrollY.set(wrapping.scrollY);
+      pinch.set(null);
+      magnification.set(1);
+      opacity.set(withTiming(1, { duration: MOTION_MS }));
+    });
+  }, [wrapping, magnification, opacity, pinch, scrollY]);
+
+  useEffect(() => {
+    scheduleOnUI(() => {
+      'worklet';
+      const limited = limitScroll(grid, scrollY.get());
+      if (limited !== scrollY.get()) {
+        scrollY.set(limited);
       }
     });
-  }, [grid, magnification, opacity, pinch, positionMs, scrollY]);
+  }, [grid, scrollY]);
 
+  const wrappedScrollY = wrapping.scrollY;
   return useMemo(
-    () => ({ initialScrollY, scrollY, pinch, magnification, opacity }),
-    [initialScrollY, scrollY, pinch, magnification, opacity],
+    () => ({ grid, wrappedScrollY, scrollY, pinch, magnification, opacity }),
+    [grid, wrappedScrollY, scrollY, pinch, magnification, opacity],
   );
 }

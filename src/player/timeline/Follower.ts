@@ -28,7 +28,8 @@ function scrollTo(
   scrollY.set(isNear ? withTiming(target, { duration: MOTION_MS }) : target);
 }
 
-export function useFollow({ scrollY, pinch }: Viewport, grid: Grid): void {
+/** Keeps the playhead in view. As a component, its changes render nothing else. */
+export function Follower({ grid, scrollY, pinch }: Viewport): null {
   const { positionMs } = usePlayer();
   const isFollowing = useAppSelector(selectIsFollowing);
   const isPlaying = useAppSelector(selectIsPlaying);
@@ -60,4 +61,5 @@ export function useFollow({ scrollY, pinch }: Viewport, grid: Grid): void {
       }
     },
   );
+  return null;
 }
