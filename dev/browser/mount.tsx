@@ -4,6 +4,7 @@ import { FONT_FILES } from '../../src/theme/fontFiles';
 import { PictureViewContext } from '../../src/ui/Drawing';
 import { RasterPictureView } from './RasterPictureView';
 import { createBrowserServices } from './services';
+import { warmUpSkia } from './warmUpSkia';
 
 await Promise.all(
   Object.entries(FONT_FILES).map(async ([family, url]) =>
@@ -16,3 +17,5 @@ createRoot(document.getElementById('root')!).render(
     <App services={createBrowserServices()} />
   </PictureViewContext>,
 );
+
+requestIdleCallback(warmUpSkia);

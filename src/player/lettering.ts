@@ -47,7 +47,7 @@ export function useLettering(): Lettering | null {
   return typefaces && letterings.get(typefaces)!;
 }
 
-function createLettering(typefaces: Typefaces): Lettering {
+export function createLettering(typefaces: Typefaces): Lettering {
   const fonts: Record<string, SkFont> = {};
   const lines: Record<string, Line> = {};
   const blobs: Record<string, SkTextBlob> = {};
