@@ -1,5 +1,6 @@
-import type { AppThunk } from '../app/store';
+import type { AppThunk, RootState } from '../app/store';
 import type { AudioIndex } from '../audio/audioIndex';
+import type { Database } from '../services/database';
 import { selectProject } from './librarySlice';
 import { saveCorrections, savePractice } from './saving';
 import { readAudioIndex } from './storage/audioIndexes';
@@ -13,6 +14,31 @@ export type OpenedProject = Charts & {
   audioMissing: boolean;
 };
 
+type Reading = { id: string; stored: Promise<[AudioIndex, Charts]> };
+
+/** A head start lapses with any change to the library. */
+const headStarts = new WeakMap<RootState['library'], Reading>();
+
+function startReading(database: Database, id: string): Reading {
+  return {
+    id,
+    stored: Promise.all([
+      readAudioIndex(database, id),
+      readCharts(database, id),
+    ]),
+  };
+}
+
+/** Uses the time for which a finger rests on a song. */
+export function prepareProject(id: string): AppThunk {
+  return (_, getState, { database }) => {
+    const reading = startReading(database, id);
+    // Only an opening reports the failure.
+    reading.stored.catch(() => {});
+    headStarts.set(getState().library, reading);
+  };
+}
+
 /** Reads everything that the Player needs, without touching the audio itself. */
 export function openProject(id: string): AppThunk<Promise<OpenedProject>> {
   return async (dispatch, getState, { database, files }) => {
@@ -20,9 +46,12 @@ export function openProject(id: string): AppThunk<Promise<OpenedProject>> {
     if (!project) {
       throw new Error('This song is no longer in your library.');
     }
-    const [audioIndex, charts, audioBytes] = await Promise.all([
-      readAudioIndex(database, id),
-      readCharts(database, id),
+    const headStart = headStarts.get(getState().library);
+    headStarts.delete(getState().library);
+    const { stored } =
+      headStart?.id === id ? headStart : startReading(database, id);
+    const [[audioIndex, charts], audioBytes] = await Promise.all([
+      stored,
       files.size(project.audioPath),
     ]);
 

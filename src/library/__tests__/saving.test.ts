@@ -1,6 +1,6 @@
 import { StorageFullError } from '../../services/errors';
 import { deleteProject } from '../deleteProject';
-import { openProject } from '../openProject';
+import { openProject, prepareProject } from '../openProject';
 import { saveCorrections, savePractice } from '../saving';
 import { detailsOf } from '../ui/rowText';
 import { CORRECTED, PRACTICE } from './savedSong';
@@ -46,6 +46,33 @@ test('opening reads no audio', async () => {
   ).dispatch(openProject(id));
   expect(audioIndex.durationMs).toBe(5000);
   expect(read).not.toHaveBeenCalled();
+});
+
+test('a song prepared under the finger is read once', async () => {
+  app.dispatch(prepareProject(id));
+  const query = jest.spyOn(storage.database, 'query');
+  const { detected } = await app.dispatch(openProject(id));
+  expect(detected.keyRoot).toBe(7);
+  expect(query).not.toHaveBeenCalled();
+});
+
+test('what was prepared is dropped after a correction, and for another song', async () => {
+  const other = await app.analyze(await app.importFile('Other.wav'));
+  app.dispatch(prepareProject(id));
+  await app.dispatch(saveCorrections(id, CORRECTED));
+  expect((await app.dispatch(openProject(id))).corrected).toEqual(CORRECTED);
+
+  app.dispatch(prepareProject(id));
+  expect((await app.dispatch(openProject(other))).corrected).toBeNull();
+});
+
+test('a reading that failed under the finger is reported once, then tried anew', async () => {
+  jest
+    .spyOn(storage.database, 'query')
+    .mockRejectedValueOnce(new Error('Busy'));
+  app.dispatch(prepareProject(id));
+  await expect(app.dispatch(openProject(id))).rejects.toThrow('Busy');
+  expect((await app.dispatch(openProject(id))).detected.keyRoot).toBe(7);
 });
 
 test('corrections are kept beside the detected chart, which can be restored', async () => {

@@ -1,12 +1,13 @@
 import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../app/hooks';
+import { useAppDispatch, useAppSelector } from '../../app/hooks';
 import { sizes, spacing, useColors } from '../../theme/tokens';
 import { speak } from '../../theory/spoken';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { selectStatus } from '../librarySlice';
+import { prepareProject } from '../openProject';
 import type { Project } from '../types';
 import type { Prompt } from './ProjectPrompt';
 import { badgeOf, detailsOf, retryHintOf } from './rowText';
@@ -56,6 +57,7 @@ function RowContent({
 }: RowActions & { disabled: boolean }): ReactElement {
   const project = useContext(RowProject)!;
   const colors = useColors();
+  const dispatch = useAppDispatch();
   const status = useAppSelector(state => selectStatus(state, project));
   const badge = useAppSelector(state =>
     badgeOf(status, state.library.progress.percent),
@@ -73,6 +75,9 @@ function RowContent({
           .filter(Boolean)
           .join(', ')}
         disabled={disabled}
+        onTouchStart={() =>
+          status === 'done' && dispatch(prepareProject(project.id))
+        }
         onPress={() =>
           status === 'failed'
             ? onPrompt({ kind: 'retry', project })
