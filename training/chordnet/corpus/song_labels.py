@@ -18,11 +18,11 @@ from chordnet.audio import (
     Floats,
     whole_frames,
 )
-from chordnet.corpus.clip import frames_of, power_spectra
+from chordnet.corpus.clip import frames_of
 from chordnet.corpus.tape import length_ratio, shift_audio
 from chordnet.decoding import best_path, track_beats
 from chordnet.music import NO_CHORD_CLASS, Annotation, Chord, Key, Span, triad_of_class
-from chordnet.network.export import ChordModel
+from chordnet.network.export import ChordModel, Logits
 
 HEARD_SEMITONES = (0, -2, 2)
 NETWORK_WEIGHT = 0.7
@@ -40,22 +40,22 @@ class Hearing(NamedTuple):
     beat_strength: Floats
 
 
-def run(model: ChordModel, signal: Floats, cents: float) -> list[Floats]:
-    outputs = model(torch.from_numpy(whole_frames(signal))[None], torch.tensor([cents]))
-    return [output.numpy() for output in outputs]
+def run(model: ChordModel, signal: Floats, cents: float) -> tuple[Logits, list[Floats]]:
+    logits, outputs = model.hear(
+        torch.from_numpy(whole_frames(signal))[None], torch.tensor([cents])
+    )
+    return logits, [output.numpy() for output in outputs]
 
 
 def tuning_cents(model: ChordModel, signal: Floats) -> float:
-    *_, phasors, _, _ = run(model, signal, 0.0)
+    _, (*_, phasors, _, _) = run(model, signal, 0.0)
     return float(np.angle(complex(*phasors.sum(0))) * 100 / (2 * np.pi))
 
 
 def hear_shifted(teacher: ChordModel, signal: Floats, cents: float, semitones: int) -> Hearing:
     """What is heard in a sped-up or slowed copy, moved back to the song's own pitch and time."""
-    shifted = shift_audio(signal, semitones)
-    first, _, _, _, key_chroma, _, beats, _ = run(teacher, shifted, cents)
-    magnitude = torch.from_numpy(power_spectra(shifted, cents)["pitches"]).sqrt()
-    second = teacher.second_opinion(magnitude[None]).chords[0].softmax(1).numpy()
+    logits, (*_, key_chroma, _, beats, _) = run(teacher, shift_audio(signal, semitones), cents)
+    first, second = (each.softmax(1).numpy() for each in (logits.chords, logits.opinion))
     chords = np.log(first + LEAST_PROBABILITY) + np.log(second + LEAST_PROBABILITY)
     chords[:, :24] = np.roll(chords[:, :24].reshape(-1, 2, 12), -semitones, 2).reshape(-1, 24)
 

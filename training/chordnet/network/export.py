@@ -1,6 +1,7 @@
 """Joins the front end and the networks into the ONNX graph that the app runs."""
 
 from pathlib import Path
+from typing import NamedTuple
 
 import torch
 from torch import Tensor, nn
@@ -19,6 +20,19 @@ FRAME_OUTPUTS = ("chords", "change", "chroma", "bass", "keyChroma", "tuning")
 STEP_OUTPUTS = ("onset", "downbeat")
 
 
+class Logits(NamedTuple):
+    """Each network's own answer, before any is blended."""
+
+    chords: Tensor
+    change: Tensor
+    tones: Tensor
+    bass: Tensor
+    key: Tensor
+    opinion: Tensor
+    is_record: Tensor
+    rhythm: Tensor
+
+
 class ChordModel(nn.Module):
     def __init__(
         self, harmony: HarmonyNetwork, second_opinion: SecondOpinion, rhythm: RhythmNetwork
@@ -32,25 +46,33 @@ class ChordModel(nn.Module):
         profiles = [mode.roll(tonic) for mode in modes for tonic in range(12)]
         self.register_buffer("key_profiles", torch.stack(profiles))
 
-    def forward(self, audio: Tensor, tuning_cents: Tensor) -> tuple[Tensor, ...]:
+    def hear(self, audio: Tensor, tuning_cents: Tensor) -> tuple[Logits, tuple[Tensor, ...]]:
+        """The networks' logits, and the graph's outputs that are made of them."""
         powers = self.front_end(mix_to_mono(audio), tuning_cents)
         pitches, bands = (power.sqrt() for power in powers)
-        chords, change, tones, bass, key = (each[0] for each in self.harmony(pitches[None]))
-        opinion, is_record = (each[0] for each in self.second_opinion(pitches[None]))
-        trust, opinion_weight = blend_weights(opinion, is_record)
-        chords = (trust * chords + opinion_weight * opinion).softmax(1)
+        answers = (
+            *self.harmony(pitches[None]),
+            *self.second_opinion(pitches[None]),
+            self.rhythm(bands[None], pitches[None]),
+        )
+        logits = Logits(*(batch[0] for batch in answers))
+        trust, opinion_weight = blend_weights(logits.opinion, logits.is_record)
+        chords = (trust * logits.chords + opinion_weight * logits.opinion).softmax(1)
         musical = 1 - chords[:, -1:]
         angle = tuning_cents * (2 * torch.pi / 100)
         rotation = torch.cat([angle.cos(), angle.sin(), -angle.sin(), angle.cos()]).reshape(2, 2)
-        return (
+        return logits, (
             chords,
-            change.sigmoid(),
-            (trust.sqrt() * tones).sigmoid(),
-            bass.softmax(1),
-            key.softmax(1) @ self.key_profiles * musical,
+            logits.change.sigmoid(),
+            (trust.sqrt() * logits.tones).sigmoid(),
+            logits.bass.softmax(1),
+            logits.key.softmax(1) @ self.key_profiles * musical,
             tuning_phasor(pitches) @ rotation * musical,
-            *self.rhythm(bands[None], pitches[None])[0].sigmoid().unbind(1),
+            *logits.rhythm.sigmoid().unbind(1),
         )
+
+    def forward(self, audio: Tensor, tuning_cents: Tensor) -> tuple[Tensor, ...]:
+        return self.hear(audio, tuning_cents)[1]
 
 
 def export(model: ChordModel, path: Path) -> None:
