@@ -8,6 +8,13 @@ import { PCM_ENCODINGS } from './containers/pcm/encodings';
 
 const whole = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
+/** A plain test for each entry: a schema for each of thousands would slow every opening. */
+function seekTable<Entry>(
+  isEntry: (entry: unknown) => boolean,
+): v.GenericSchema<Entry[]> {
+  return v.custom(list => Array.isArray(list) && list.every(isEntry));
+}
+
 const pcmLayout = v.object({
   kind: v.literal('pcm'),
   encoding: v.picklist(PCM_ENCODINGS),
@@ -20,7 +27,7 @@ const mp3Layout = v.object({
   kind: v.literal('mp3'),
   ...packets,
   /** The offsets of evenly spaced packets, then one just past the start of the last. */
-  seekTable: v.array(v.number()),
+  seekTable: seekTable<number>(Number.isSafeInteger),
 });
 
 const table = v.object({ offset: whole, count: whole });
@@ -44,7 +51,15 @@ const fragments = v.object({
  * Where a walk over an MP4's packets stands: the packet's number, its chunk or
  * fragment, its run, its place in that chunk or run, and its offset.
  */
-const cursor = v.tuple([whole, whole, whole, whole, whole]);
+export type Cursor = [number, number, number, number, number];
+
+function isCursor(entry: unknown): boolean {
+  return (
+    Array.isArray(entry) &&
+    entry.length === 5 &&
+    entry.every(Number.isSafeInteger)
+  );
+}
 
 const mp4Layout = v.object({
   kind: v.literal('mp4'),
@@ -56,7 +71,7 @@ const mp4Layout = v.object({
   tables: sampleTables,
   fragments: v.nullable(fragments),
   /** Cursors at evenly spaced packets. */
-  seekTable: v.array(cursor),
+  seekTable: seekTable<Cursor>(isCursor),
 });
 
 export const audioIndexSchema = v.object({
@@ -77,4 +92,3 @@ export type Mp3Layout = v.InferOutput<typeof mp3Layout>;
 export type Mp4Layout = v.InferOutput<typeof mp4Layout>;
 export type SampleTables = v.InferOutput<typeof sampleTables>;
 export type Fragments = v.InferOutput<typeof fragments>;
-export type Cursor = v.InferOutput<typeof cursor>;
