@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chunk } from '../common/chunk';
-import { sizes, TIGHT_FONT_SCALE, useColors } from '../theme/tokens';
+import { sizes, useColors } from '../theme/tokens';
 import { speak } from '../theory/spoken';
-import { Text } from '../ui/Text';
+import { Text, TightText } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 type Choice = {
@@ -41,15 +41,16 @@ export function ChoiceGrid({ label, choices, columns }: Props): ReactElement {
                 chosen && { backgroundColor: colors.ink },
               ]}
             >
-              <Text
-                variant="name"
-                tone={chosen ? 'paper' : 'ink'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-              >
-                {text}
-              </Text>
+              <TightText>
+                <Text
+                  variant="name"
+                  tone={chosen ? 'paper' : 'ink'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
+                  {text}
+                </Text>
+              </TightText>
             </Touchable>
           ))}
         </View>
