@@ -3,7 +3,9 @@ import type { AudioIndex } from '../../src/audio/audioIndex';
 import { checkAudio } from '../../src/audio/checkAudio';
 import { createAudioReader, type AudioReader } from '../../src/audio/reader';
 import type { Chart } from '../../src/chart/types';
+import { createInTurn } from '../../src/common/inTurn';
 import type { ModelRunner } from '../../src/services/model';
+import { readingInBlocks } from './blockReader';
 import { createInlineCompute } from './compute';
 import { createDecoder } from './decoder';
 import { createFiles } from './files';
@@ -27,30 +29,23 @@ export async function analyzeFile(
 ): Promise<FileAnalysis> {
   const startedMs = performance.now();
   const reader = await openAudioFile(file);
+  const read = readingInBlocks(reader);
   let decodeMs = performance.now() - startedMs;
-  let pendingReads = 0;
-  let decodingSinceMs = 0;
-  let decoding: Promise<unknown> = Promise.resolve();
+  const inTurn = createInTurn();
 
   const chart = await analyzeAudio(
     {
-      model: { run: inputs => decoding.then(() => model.run(inputs)) },
+      model: { run: inputs => inTurn(() => model.run(inputs)) },
       compute: createInlineCompute(),
     },
     {
       ...reader,
-      readInto(...range) {
-        if (pendingReads++ === 0) {
-          decodingSinceMs = performance.now();
-        }
-        const read = reader.readInto(...range);
-        decoding = Promise.allSettled([decoding, read]).then(() => {
-          if (--pendingReads === 0) {
-            decodeMs += performance.now() - decodingSinceMs;
-          }
-        });
-        return decoding.then(() => read);
-      },
+      readInto: (output, startFrame) =>
+        inTurn(async () => {
+          const sinceMs = performance.now();
+          await read(output, startFrame);
+          decodeMs += performance.now() - sinceMs;
+        }),
     },
   );
   const analysisMs = performance.now() - startedMs - decodeMs;
