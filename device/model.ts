@@ -1,7 +1,7 @@
 import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
-import { runSession } from '../src/analysis/runSession';
+import { runSession, SESSION_OPTIONS } from '../src/analysis/runSession';
 import type { ModelRunner } from '../src/services/model';
 import { throwNativeError } from './nativeError';
 
@@ -24,7 +24,7 @@ export function createModel(): ModelRunner {
 
 /** By path, since loading from bytes drops the options. */
 async function loadSession(): Promise<InferenceSession> {
-  return InferenceSession.create(await modelPath(), { intraOpNumThreads: 1 });
+  return InferenceSession.create(await modelPath(), SESSION_OPTIONS);
 }
 
 async function modelPath(): Promise<string> {

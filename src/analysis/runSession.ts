@@ -1,5 +1,11 @@
 import type { Tensors } from '../services/model';
 
+/** A memory pattern would take a second set of buffers in the third window, and gain no speed. */
+export const SESSION_OPTIONS = {
+  intraOpNumThreads: 1,
+  enableMemPattern: false,
+};
+
 type Session<Input> = {
   run(
     feeds: Record<string, Input>,
