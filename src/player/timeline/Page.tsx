@@ -12,10 +12,11 @@ import { useLettering } from '../lettering';
 import { useAtPosition } from '../playerContext';
 import { selectShift, selectShownChart, selectShownLoop } from '../selectors';
 import { drawRow, type Scene } from './drawRow';
-import { GUTTER_DP, ROW_DP, rowStartMs, STRIP_DP, type Grid } from './grid';
+import { GUTTER_DP, ROW_DP, rowStartMs, STRIP_DP, type Ruling } from './grid';
 import { createPen } from './pen';
 
-type Rows = { grid: Grid; firstRow: number; rowCount: number };
+/** Without the view's height, so that a banner's coming and going redraws nothing. */
+type Rows = Ruling & { firstRow: number; rowCount: number };
 
 export function Page({
   scrollY,
@@ -43,7 +44,7 @@ const DrawnRows = memo(function RowsOfPage(rows: Rows): ReactElement | null {
   return (
     lettering && (
       <Drawing
-        width={rows.grid.width + 2 * GUTTER_DP}
+        width={rows.width + 2 * GUTTER_DP}
         height={rows.rowCount * ROW_DP}
         draw={canvas => {
           const pen = createPen(canvas, lettering, colors);
@@ -58,7 +59,7 @@ const DrawnRows = memo(function RowsOfPage(rows: Rows): ReactElement | null {
   );
 });
 
-function useScene({ grid, firstRow, rowCount }: Rows): Scene {
+function useScene({ firstRow, rowCount, ...grid }: Rows): Scene {
   const chart = useAppSelector(selectShownChart);
   const shift = useAppSelector(selectShift);
   const loop = useAppSelector(selectShownLoop);

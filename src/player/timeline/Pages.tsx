@@ -22,7 +22,8 @@ export function Pages({
 }: Viewport): ReactElement[] {
   // Pages are counted from the view as it opens, which then needs only one canvas.
   const originRow = Math.floor(wrappedScrollY / ROW_DP - LEAD_ROWS);
-  const rowsInView = grid.height / ROW_DP;
+  const { height, ...ruling } = grid;
+  const rowsInView = height / ROW_DP;
   // They never shrink, so that a banner's coming and going resizes no canvas.
   const rowCount = useMost(
     Math.ceil(rowsInView + LEAD_ROWS + Math.ceil(LEAD_ROWS)),
@@ -58,7 +59,7 @@ export function Pages({
     return (
       <Page
         key={canvas}
-        grid={grid}
+        {...ruling}
         scrollY={scrollY}
         firstRow={originRow + page * rowCount}
         rowCount={rowCount}

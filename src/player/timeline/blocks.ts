@@ -1,6 +1,6 @@
 import { segmentIndexAt, type Span } from '../../chart/lookups';
 import type { Segment } from '../../chart/types';
-import { rowStartMs, xInRow, type Grid } from './grid';
+import { rowStartMs, xInRow, type Ruling } from './grid';
 
 /** The part of a span that lies in one row, in whole dp. */
 export type Piece = {
@@ -13,7 +13,11 @@ export type Piece = {
 
 export type Block = Piece & { segment: Segment };
 
-export function pieceInRow(span: Span, grid: Grid, row: number): Piece | null {
+export function pieceInRow(
+  span: Span,
+  grid: Ruling,
+  row: number,
+): Piece | null {
   const fromMs = Math.max(span.startMs, rowStartMs(grid, row));
   const toMs = Math.min(span.endMs, rowStartMs(grid, row + 1));
   if (toMs <= fromMs) {
@@ -30,7 +34,7 @@ export function pieceInRow(span: Span, grid: Grid, row: number): Piece | null {
 
 export function blocksInRow(
   segments: Segment[],
-  grid: Grid,
+  grid: Ruling,
   row: number,
 ): Block[] {
   const first = segmentIndexAt(segments, rowStartMs(grid, row));

@@ -9,7 +9,7 @@ import { displaySegment } from '../displaySegment';
 import type { Type } from '../lettering';
 import { blocksInRow, pieceInRow, type Block, type Piece } from './blocks';
 import { fitName } from './fitName';
-import { BLOCK_DP, GUTTER_DP, rowStartMs, xInRow, type Grid } from './grid';
+import { BLOCK_DP, GUTTER_DP, rowStartMs, xInRow, type Ruling } from './grid';
 import type { Pen } from './pen';
 
 const STRIP_TYPE: Type = { face: 'mono', size: 10 };
@@ -26,7 +26,7 @@ const HANDLE_DP = { width: 10, height: 13, top: -3 };
 export type Scene = {
   chart: Chart;
   shift: Shift;
-  grid: Grid;
+  grid: Ruling;
   /** The block being played. */
   inked: Span | null;
   /** The loop, or its first chord while it is being picked. */

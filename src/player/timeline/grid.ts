@@ -10,13 +10,11 @@ export const OVERHANG_DP = 4;
 /** The view spans the page's margins, where a loop's end can still be grabbed. */
 export const GUTTER_DP = 16;
 
-/** `width` is the rows' and `height` the view's, in dp. */
-export type Grid = {
-  rowMs: number;
-  durationMs: number;
-  width: number;
-  height: number;
-};
+/** How time is laid out in rows, each `width` dp long. */
+export type Ruling = { rowMs: number; durationMs: number; width: number };
+
+/** The rows in a view that is `height` dp tall. */
+export type Grid = Ruling & { height: number };
 
 /** What ends exactly on a row's edge belongs to the row that it fills. */
 export function rowEndingAt(grid: Grid, ms: number): number {
@@ -32,12 +30,12 @@ export function rowAt(grid: Grid, ms: number): number {
   );
 }
 
-export function rowStartMs(grid: Grid, row: number): number {
+export function rowStartMs(grid: Ruling, row: number): number {
   'worklet';
   return row * grid.rowMs;
 }
 
-export function xInRow(grid: Grid, row: number, ms: number): number {
+export function xInRow(grid: Ruling, row: number, ms: number): number {
   'worklet';
   return GUTTER_DP + (ms / grid.rowMs - row) * grid.width;
 }
