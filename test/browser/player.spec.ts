@@ -200,6 +200,34 @@ test('a pinch zooms about the pinched chord, a wheel turns Follow off, and both 
   expect(await rows()).toBe(1);
 });
 
+test('zoom steps that fall in one frame keep the current chord in view', async ({
+  page,
+  touch,
+}) => {
+  const player = await openSong(
+    page,
+    touch,
+    join(LEAD_IN, strum('G C D Em', { repeat: 6 })),
+  );
+  await player.tapAt(32);
+  await player.openMenu();
+  await player.button('Row down').evaluate(
+    (button: HTMLElement) =>
+      new Promise<void>(resolve =>
+        requestAnimationFrame(async () => {
+          for (let step = 0; step < 3; step++) {
+            button.click();
+            await new Promise(next => setTimeout(next));
+          }
+          resolve();
+        }),
+      ),
+  );
+  await player.closeSheet();
+  await expectZoom(page, player, '2');
+  expect(await inkedSeconds(page, player)).toEqual([32]);
+});
+
 test('the capo suggestion comes back after Apply, but not after Dismiss', async ({
   page,
   touch,

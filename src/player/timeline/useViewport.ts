@@ -51,13 +51,16 @@ export function useViewport({ width, height }: Size): Viewport {
     [room, wrapping],
   );
   const scrollY = useSharedValue(wrapping.scrollY);
+  const scrolledRowMs = useSharedValue(rowMs);
   const pinch = useSharedValue<Pinch | null>(null);
   const magnification = useSharedValue(1);
   const opacity = useSharedValue(1);
 
   useEffect(() => {
     if (rowMs !== grid.rowMs) {
-      const top = scrollY.get();
+      // The last zoom may not have reached the UI thread yet.
+      const top =
+        scrolledRowMs.get() === grid.rowMs ? scrollY.get() : wrapping.scrollY;
       const anchorMs =
         pinch.get()?.anchorMs ?? nearestInView(grid, deck.positionMs(), top);
       setWrapping({
@@ -65,17 +68,18 @@ export function useViewport({ width, height }: Size): Viewport {
         scrollY: scrollAfterZoom(grid, { ...grid, rowMs }, anchorMs, top),
       });
     }
-  }, [deck, grid, pinch, rowMs, scrollY]);
+  }, [deck, grid, pinch, rowMs, scrolledRowMs, scrollY, wrapping]);
 
   useEffect(() => {
     scheduleOnUI(() => {
       'worklet';
       scrollY.set(wrapping.scrollY);
+      scrolledRowMs.set(wrapping.rowMs);
       pinch.set(null);
       magnification.set(1);
       opacity.set(withTiming(1, { duration: MOTION_MS }));
     });
-  }, [wrapping, magnification, opacity, pinch, scrollY]);
+  }, [wrapping, magnification, opacity, pinch, scrolledRowMs, scrollY]);
 
   useEffect(() => {
     scheduleOnUI(() => {
