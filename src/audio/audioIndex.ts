@@ -57,7 +57,7 @@ function isCursor(entry: unknown): boolean {
   return (
     Array.isArray(entry) &&
     entry.length === 5 &&
-    entry.every(Number.isSafeInteger)
+    entry.every(value => Number.isSafeInteger(value) && value >= 0)
   );
 }
 
