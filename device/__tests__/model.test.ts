@@ -24,6 +24,10 @@ describeOnBoth(() => {
     expect(
       session.loadModel.mock.calls.map(([path]) => readFileSync(path, 'utf8')),
     ).toEqual(['this release']);
+    expect(session.loadModel.mock.calls[0][1]).toMatchObject({
+      intraOpNumThreads: 1,
+      enableMemPattern: false,
+    });
   });
 });
 
