@@ -1,9 +1,10 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import type { SkPicture as CanvasKitPicture } from 'canvaskit-wasm';
+import type { Size } from '../../src/ui/size';
 
 const BYTES_PER_PIXEL = 4;
 
-type Target = { width: number; height: number; scale: number; paper: string };
+type Target = Size & { scale: number; paper: string };
 
 /** Every picture is painted in this one buffer, which the page reads in place. */
 let pixels = CanvasKit.Malloc(Uint8Array, BYTES_PER_PIXEL);

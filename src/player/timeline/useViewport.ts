@@ -92,8 +92,5 @@ export function useViewport({ width, height }: Size): Viewport {
   }, [grid, scrollY]);
 
   const wrappedScrollY = wrapping.scrollY;
-  return useMemo(
-    () => ({ grid, wrappedScrollY, scrollY, pinch, magnification, opacity }),
-    [grid, wrappedScrollY, scrollY, pinch, magnification, opacity],
-  );
+  return { grid, wrappedScrollY, scrollY, pinch, magnification, opacity };
 }
