@@ -1,5 +1,8 @@
 import { formatTime } from '../common/time';
 
+/** It is stored as a project's failure, and Retry knows it by these words. */
+export const MISSING_AUDIO = 'The audio file is missing.';
+
 const REJECTIONS = {
   unreadable: "This file couldn't be read.",
   tooLong: 'Recordings up to 2 hours are supported.',

@@ -1,6 +1,6 @@
 import { analyzeAudio } from '../analysis/analyzeAudio';
 import type { AppThunk } from '../app/store';
-import { DamagedAudioError } from '../audio/errors';
+import { DamagedAudioError, MISSING_AUDIO } from '../audio/errors';
 import { createAudioReader } from '../audio/reader';
 import type { Chart } from '../chart/types';
 import { messageOf } from '../common/errors';
@@ -17,8 +17,6 @@ import { readAudioIndex } from './storage/audioIndexes';
 import { chartReplace } from './storage/charts';
 import { checkpointPathOf } from './storage/paths';
 import type { Project } from './types';
-
-export const MISSING_AUDIO = 'The audio file is missing.';
 
 type Outcome = Pick<Project, 'analysisState' | 'failureReason'>;
 

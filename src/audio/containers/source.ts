@@ -1,5 +1,6 @@
 import { clamp } from '../../common/numbers';
 import type { Files } from '../../services/files';
+import { MISSING_AUDIO } from '../errors';
 
 /** Headers come in clusters, so one read of storage serves many small ones. */
 const READ_AHEAD_BYTES = 16_384;
@@ -20,7 +21,7 @@ export async function openSource(
 ): Promise<ByteSource> {
   const size = await files.size(path);
   if (size === null) {
-    throw new Error('The audio file is missing.');
+    throw new Error(MISSING_AUDIO);
   }
   let held: { offset: number; bytes: Uint8Array }[] = [];
 

@@ -1,5 +1,5 @@
 import { useAppDispatch } from '../../app/hooks';
-import { MISSING_AUDIO } from '../analysisJob';
+import { MISSING_AUDIO } from '../../audio/errors';
 import { relinkAudio } from '../importing';
 import { analysisQueued } from '../librarySlice';
 import type { Project } from '../types';
